@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './checkouts';
+export * from './dueTimes';
+export * from './history';
+export * from './rules';

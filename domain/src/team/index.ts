@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './members';
+export * from './permissions';
+export * from './workspaces';
