@@ -3,9 +3,9 @@ import type { PermissionState, Position } from './contracts';
 const FRESH_FOR_MS = 5 * 60_000;
 const RENEW_EVERY_MS = 2 * 60_000;
 
-/** For the platform's position call. A coarse fix is enough, and works indoors. */
+/** For the platform's position call. High accuracy means GPS, which needs no network. */
 export const fixOptions = {
-  enableHighAccuracy: false,
+  enableHighAccuracy: true,
   maximumAge: 60_000,
   timeout: 30_000,
 };

@@ -40,8 +40,7 @@ export const position = keptPosition({
     Geolocation.getCurrentPosition(onFix, undefined, {
       ...fixOptions,
       showLocationDialog: false,
-      // Works without Google Play services, which some warehouse handhelds lack.
-      forceLocationManager: true,
+      forceRequestLocation: true,
     }),
   onForeground: host.onForeground,
 });

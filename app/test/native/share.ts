@@ -1,0 +1,3 @@
+export default {
+  open: jest.fn(async (_options: any) => ({ success: true, message: '' })),
+};
