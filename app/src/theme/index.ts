@@ -1,0 +1,5 @@
+export * from './fonts';
+export * from './metrics';
+export * from './navigationTheme';
+export * from './palette';
+export * from './useTheme';
