@@ -19,9 +19,9 @@ export type DecodeReply = string[] | null;
 const BARS: ReaderOptions['formats'] = ['Code128', 'Code39'];
 const ALL: ReaderOptions['formats'] = ['QRCode', 'DataMatrix', ...BARS];
 
-/** Bars are read along rows and columns only, so empty frames try these turns in rotation. */
+/** Bars are read along rows and columns only, so each frame is also tried at one of these turns. */
 const TURNS = [15, -15, 30, -30, 45].map(degrees => (degrees * Math.PI) / 180);
-let emptyFrames = 0;
+let turnIndex = 0;
 
 // The library's default is to fetch its decoder from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
@@ -65,10 +65,11 @@ async function read(
 
 async function decode(request: DecodeRequest): Promise<string[]> {
   const upright = await read(request, ALL, 0);
-  if (upright.length > 0) return upright;
-  const turned = await read(request, BARS, TURNS[emptyFrames % TURNS.length]!);
-  if (turned.length === 0) emptyFrames += 1;
-  return turned;
+  const turned = await read(request, BARS, TURNS[turnIndex]!);
+  const gained = turned.filter(text => !upright.includes(text));
+  // A turn that pays is kept, so that a tilted label is seen in every frame.
+  if (gained.length === 0) turnIndex = (turnIndex + 1) % TURNS.length;
+  return [...upright, ...gained];
 }
 
 self.onmessage = async ({ data }: MessageEvent<DecodeRequest>) => {
