@@ -1,6 +1,10 @@
 import './appState';
 
-import { setUpTests } from 'react-native-reanimated';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
 
 import { removeScratchFolder } from './scratchFolder';
 
@@ -10,4 +14,6 @@ jest.mock(
 );
 
 setUpTests();
+// The bottom sheet library draws a warning from Reanimated for each of its hooks.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 afterAll(removeScratchFolder);
