@@ -158,7 +158,7 @@ export default defineConfig(({ mode }) => {
           // Only the Paper components and kit parts in use reach the bundle.
           moduleSideEffects: [
             {
-              test: /react-native-paper|src\/components\//,
+              test: /react-native-paper|app\/src\/components\//,
               sideEffects: false,
             },
           ],

@@ -8,8 +8,11 @@ import { Text } from './Text';
 const grounds = Object.values(hues);
 
 function initials(name: string): string {
-  const letters = name.match(/(?<=^|\s)[\p{L}\p{N}]/gu) ?? ['?'];
-  return letters.slice(0, 2).join('').toUpperCase();
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
 }
 
 /** A person keeps their colour wherever they appear. */

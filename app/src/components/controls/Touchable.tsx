@@ -1,4 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,6 +13,9 @@ import {
 } from 'react-native';
 
 import { useTheme } from '@app/theme';
+
+/** True inside a row being swiped: a browser ends even a drag with a click. */
+export const SwipingContext = createContext(false);
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   children?: ReactNode;
@@ -27,6 +35,7 @@ export function Touchable({
   ...rest
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const swiping = useContext(SwipingContext);
   const pressedStyle = shade
     ? { backgroundColor: colors.pressed }
     : styles.faded;
@@ -44,7 +53,7 @@ export function Touchable({
       {...(role !== 'button' && { onKeyDown })}
       role={role}
       disabled={disabled}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && (() => swiping || onPress())}
       style={({ pressed }) => [
         style,
         pressed && pressedStyle,

@@ -1,19 +1,27 @@
 import {
+  createContext,
+  memo,
   type ReactElement,
   type ReactNode,
+  useContext,
   useLayoutEffect,
   useMemo,
   useRef,
   useState,
 } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 
 import { space, type Tone, useTheme } from '@app/theme';
 
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import type { Action } from '../controls/Button';
+import { SwipingContext } from '../controls/Touchable';
 
 export interface SwipeRowProps {
   /** A shortcut: offer the same action somewhere that needs no gesture. */
@@ -59,41 +67,65 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
       });
   }, [enabled, offset]);
 
+  const content = (
+    <>
+      {dragging && action && (
+        <View
+          aria-hidden
+          style={[
+            StyleSheet.absoluteFill,
+            styles.behind,
+            { backgroundColor: tones[action.tone ?? 'info'].solid },
+          ]}
+        >
+          {action.icon && <Icon name={action.icon} tone="onSolid" />}
+          <Text variant="label" tone="onSolid">
+            {action.label}
+          </Text>
+        </View>
+      )}
+      <Animated.View
+        style={
+          dragging && [
+            {
+              backgroundColor: colors.card,
+              transform: [{ translateX: offset }],
+            },
+          ]
+        }
+      >
+        <SwipingContext value={dragging}>{children}</SwipingContext>
+      </Animated.View>
+    </>
+  );
+  return (
+    <Content value={content}>
+      <Detector pan={pan} />
+    </Content>
+  );
+}
+
+// A detector sets its handlers again on each render. Passing the row around it keeps
+// that work out of scrolling.
+const Content = createContext<ReactNode>(null);
+
+function ContentSlot(): ReactNode {
+  return useContext(Content);
+}
+
+const Detector = memo(function Detector({
+  pan,
+}: {
+  pan: PanGesture;
+}): ReactElement {
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>
-        {dragging && action && (
-          <View
-            aria-hidden
-            style={[
-              StyleSheet.absoluteFill,
-              styles.behind,
-              { backgroundColor: tones[action.tone ?? 'info'].solid },
-            ]}
-          >
-            {action.icon && <Icon name={action.icon} tone="onSolid" />}
-            <Text variant="label" tone="onSolid">
-              {action.label}
-            </Text>
-          </View>
-        )}
-        <Animated.View
-          style={
-            dragging && [
-              styles.moving,
-              {
-                backgroundColor: colors.card,
-                transform: [{ translateX: offset }],
-              },
-            ]
-          }
-        >
-          {children}
-        </Animated.View>
+        <ContentSlot />
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   behind: {
@@ -103,6 +135,4 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: space.lg,
   },
-  // Letting go of a drag must not count as a tap on the row.
-  moving: { pointerEvents: 'none' },
 });
