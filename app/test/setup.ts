@@ -14,6 +14,9 @@ jest.mock(
 );
 
 setUpTests();
+// Under Jest, Reanimated walks each plain object that an animation refers to. Walking
+// React Native's exports would load every native module, so they stop counting as plain.
+Object.setPrototypeOf(require('react-native'), null);
 // The bottom sheet library draws a warning from Reanimated for each of its hooks.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 afterAll(removeScratchFolder);
