@@ -51,3 +51,17 @@ export const holderIdOf = (checkout: Checkout): string =>
   checkout.clientId ??
   checkout.partnerWorkspaceId ??
   checkout.byMemberId;
+
+/** The kits, cut down to these items. */
+export function narrowKits(
+  kits: Checkout['kits'],
+  itemIds: readonly string[],
+): Checkout['kits'] {
+  const kept = new Set(itemIds);
+  return kits
+    .map(kit => ({
+      kitId: kit.kitId,
+      itemIds: kit.itemIds.filter(id => kept.has(id)),
+    }))
+    .filter(kit => kit.itemIds.length);
+}

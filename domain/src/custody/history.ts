@@ -34,8 +34,10 @@ export type HistoryDetails = z.infer<typeof historyDetailsSchema>;
 export const historyEntrySchema = historyDetailsSchema.extend({
   id: z.string(),
   action: z.enum(historyActions),
-  itemId: idSchema,
-  itemTitle: z.string(),
+  itemCount: z.number(),
+  items: z
+    .array(z.object({ itemId: idSchema, title: z.string() }))
+    .describe('The first twenty.'),
   checkoutId: idSchema.nullable(),
   actorName: z.string(),
   holderName: z.string().nullable(),

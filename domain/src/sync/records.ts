@@ -55,7 +55,7 @@ export const syncPageSchema: z.ZodType<SyncPage> = z.object({
   total: z
     .number()
     .optional()
-    .describe('With a reset: about how many records will follow.'),
+    .describe('With a reset: how many items will follow.'),
   serverTime: z.string(),
 });
 

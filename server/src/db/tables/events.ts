@@ -1,0 +1,22 @@
+import type { ProductionEvent } from '@gear-tracker/domain';
+
+import type { Flag, Json, Synced } from './columns';
+
+export interface EventTables {
+  events: Synced & {
+    name: string;
+    start: number;
+    end: number;
+    loadOutAt: number;
+    place: string;
+    crew: Json<ProductionEvent['crew']>;
+  };
+  reservations: Synced & {
+    eventId: string | null;
+    bookingId: string;
+    itemId: string;
+    start: number;
+    end: number;
+    cancelled: Flag;
+  };
+}

@@ -1,0 +1,160 @@
+import {
+  actionTime,
+  type HistoryAction,
+  refuse,
+  type Undo,
+  unique,
+} from '@gear-tracker/domain';
+
+import { fromJson, isIn } from '@server/db';
+import { updateRows } from '@server/spine/collection';
+import type { WriteContext } from '@server/spine/context';
+import { findRequest } from '@server/spine/write';
+
+import {
+  type CheckoutRow,
+  loadCheckouts,
+  releaseItems,
+  restoreItems,
+  setHealth,
+} from './ledger';
+import type { Reversal } from './reversal';
+
+const moves: HistoryAction[] = [
+  'checked_out',
+  'returned',
+  'handed_over',
+  'undone',
+  'lost',
+  'retired',
+  'deleted',
+];
+const healthChanges: HistoryAction[] = ['reported', 'repair_cleared', 'edited'];
+
+async function happenedSince(
+  { db, workspaceId }: WriteContext,
+  rev: number,
+  itemIds: readonly string[],
+  actions: HistoryAction[],
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('itemHistory')
+    .innerJoin('history', join =>
+      join
+        .onRef('history.workspaceId', '=', 'itemHistory.workspaceId')
+        .onRef('history.rev', '=', 'itemHistory.rev')
+        .onRef('history.seq', '=', 'itemHistory.seq'),
+    )
+    .select('itemId')
+    .where('itemHistory.workspaceId', '=', workspaceId)
+    .where(isIn(db, 'itemId', itemIds))
+    .where('itemHistory.rev', '>', rev)
+    .where(isIn(db, 'action', actions))
+    .execute();
+  return rows.map(({ itemId }) => itemId);
+}
+
+/** Reverses one of the caller's own actions. If it was refused, never arrived or is undone already, nothing happens. */
+export async function undo(
+  context: WriteContext,
+  { key, lat, lng, ...input }: Undo,
+): Promise<{ undone: boolean }> {
+  const { db, workspaceId, actor } = context;
+  const [request] = await findRequest(db, {
+    workspaceId,
+    memberId: actor.memberId,
+    key,
+  });
+  if (!request?.undo) return { undone: false };
+  const {
+    action,
+    opened,
+    released = [],
+    health = [],
+    due,
+  } = JSON.parse(request.undo) as Reversal;
+
+  const checkouts = await loadCheckouts(
+    context,
+    [
+      opened ?? [],
+      due?.checkoutId ?? [],
+      released.map(loan => loan.checkoutId),
+    ].flat(),
+  );
+  const checkoutOf = (id: string): CheckoutRow =>
+    checkouts.get(id) as CheckoutRow;
+  const openedItemIds = opened ? fromJson(checkoutOf(opened).itemIds) : [];
+  const dueItemIds = due
+    ? fromJson(checkoutOf(due.checkoutId).openItemIds)
+    : [];
+  const movedItemIds = unique([
+    ...openedItemIds,
+    ...released.flatMap(loan => loan.itemIds),
+  ]);
+  const healthItemIds = health.map(({ itemId }) => itemId);
+  if (
+    (await happenedSince(context, request.rev, movedItemIds, moves)).length ||
+    (due && checkoutOf(due.checkoutId).dueAt !== due.to)
+  ) {
+    throw refuse.conflict(
+      'moved_since',
+      'This can no longer be undone, because the gear has moved since.',
+    );
+  }
+
+  const at = actionTime(input.at, context.now);
+  const log = (itemIds: string[], checkout?: CheckoutRow): void => {
+    if (itemIds.length)
+      context.history.push({
+        action: 'undone',
+        itemIds,
+        checkout,
+        at,
+        lat,
+        lng,
+        details: { undid: action },
+      });
+  };
+  if (opened) {
+    const checkout = checkoutOf(opened);
+    await releaseItems(
+      context,
+      checkout,
+      openedItemIds,
+      Math.max(at, checkout.outAt),
+    );
+    await updateRows(context, 'checkouts', [opened], { undone: 1 });
+    log(openedItemIds, checkout);
+  }
+  for (const { checkoutId, itemIds } of released) {
+    await restoreItems(context, checkoutOf(checkoutId), itemIds);
+    if (!opened) log(itemIds, checkoutOf(checkoutId));
+  }
+  if (due) {
+    await updateRows(context, 'checkouts', [due.checkoutId], {
+      dueAt: due.from,
+    });
+    log(dueItemIds, checkoutOf(due.checkoutId));
+  }
+  // What somebody has found out about an item since then stands.
+  const reassessed = new Set(
+    await happenedSince(context, request.rev, healthItemIds, [
+      ...healthChanges,
+      'returned',
+    ]),
+  );
+  for (const before of health)
+    if (!reassessed.has(before.itemId))
+      await setHealth(context, before.itemId, before);
+  log(healthItemIds.filter(id => !movedItemIds.includes(id)));
+
+  await db
+    .updateTable('requests')
+    .set({ undo: null })
+    .where('workspaceId', '=', workspaceId)
+    .where('memberId', '=', actor.memberId)
+    .where('key', '=', key)
+    .execute();
+  return { undone: true };
+}

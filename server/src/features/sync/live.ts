@@ -1,0 +1,64 @@
+import type { WebSocket } from '@fastify/websocket';
+
+import { liveHelloSchema, Refusal } from '@gear-tracker/domain';
+
+import { admit } from '@server/spine/admit';
+import type { Services } from '@server/spine/context';
+
+const helloTimeout = 10_000;
+const heartbeat = 30_000;
+const changed = JSON.stringify({ changed: true });
+
+/** Close codes are 4000 plus the HTTP status of the refusal. */
+const closeCodeFor = (error: unknown): number =>
+  error instanceof Refusal ? 4000 + error.status : 1011;
+
+async function subscribe(
+  services: Services,
+  socket: WebSocket,
+  message: string,
+): Promise<void> {
+  const hello = liveHelloSchema.parse(JSON.parse(message));
+  const caller = services.vault.readAccessToken(hello.accessToken);
+  const workspaceId = hello.workspaceId.toUpperCase();
+  const checkAccess = (): Promise<unknown> =>
+    admit(services, services.db, caller, workspaceId);
+  const checkAgain = (): void =>
+    void checkAccess().catch(error => socket.close(closeCodeFor(error)));
+  await checkAccess();
+  if (socket.readyState !== socket.OPEN) return;
+
+  const stopListening = services.nudges.listen(
+    workspaceId,
+    ({ accessChanged }) => {
+      socket.send(changed);
+      if (accessChanged) checkAgain();
+    },
+  );
+  let answered = true;
+  const pulse = setInterval(() => {
+    if (!answered) return socket.terminate();
+    answered = false;
+    socket.ping();
+    checkAgain();
+  }, heartbeat);
+  socket.on('pong', () => (answered = true));
+  socket.on('close', () => {
+    stopListening();
+    clearInterval(pulse);
+  });
+  // Covers whatever changed while the device was not listening.
+  socket.send(changed);
+}
+
+/** The token comes in the first message, because addresses end up in logs. */
+export function serveLive(services: Services, socket: WebSocket): void {
+  const impatience = setTimeout(() => socket.terminate(), helloTimeout);
+  socket.on('close', () => clearTimeout(impatience));
+  socket.once('message', message => {
+    clearTimeout(impatience);
+    subscribe(services, socket, String(message)).catch(error =>
+      socket.close(closeCodeFor(error)),
+    );
+  });
+}

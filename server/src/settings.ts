@@ -1,0 +1,72 @@
+import { resolve } from 'node:path';
+
+import * as z from 'zod';
+
+const address = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+
+const portMessage = 'must be a number from 0 to 65535';
+
+const environmentSchema = z.object({
+  PORT: z.coerce
+    .number(portMessage)
+    .int(portMessage)
+    .min(0, portMessage)
+    .max(65535, portMessage)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .string()
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'must be an address such as postgres://user:password@host/gear',
+    )
+    .optional(),
+  PUBLIC_URL: address(/^https?$/, 'https://gear.example.com').optional(),
+  SMTP_URL: address(
+    /^smtps?$/,
+    'smtps://user:password@mail.example.com',
+  ).optional(),
+  MAIL_FROM: z
+    .string()
+    .includes('@', 'must hold an email address')
+    .default('Gear Tracker <gear-tracker@localhost>'),
+});
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl?: string;
+  /** Unset, it is localhost with the port that the server got. */
+  publicUrl?: string;
+  smtpUrl?: string;
+  mailFrom: string;
+}
+
+/** A failure to start that the operator can mend, shown without a stack trace. */
+export class StartupError extends Error {}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const given = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value),
+  );
+  const { data, error } = environmentSchema.safeParse(given);
+  if (error) {
+    throw new StartupError(
+      error.issues
+        .map(issue => `${issue.path.join('.')} ${issue.message}.`)
+        .join('\n'),
+    );
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+  };
+}

@@ -1,0 +1,52 @@
+import { type Db, insertRows, type Row, toJson } from '@server/db';
+
+import type { HistoryDraft } from './context';
+
+interface Stamp {
+  workspaceId: string;
+  rev: number;
+  now: number;
+  actorId: string | null;
+}
+
+/** A write that drafted nothing still leaves one row, which names its request. */
+export async function appendHistory(
+  db: Db,
+  { workspaceId, rev, now, actorId }: Stamp,
+  drafts: readonly HistoryDraft[],
+  subject: string,
+): Promise<void> {
+  const entries: readonly HistoryDraft[] = drafts.length
+    ? drafts
+    : [{ action: 'edited', itemIds: [] }];
+  const itemRows: Row<'itemHistory'>[] = [];
+  const rows = entries.map((draft, seq): Row<'history'> => {
+    const at = draft.at ?? now;
+    const wentOutAt =
+      draft.action === 'checked_out' || draft.action === 'handed_over'
+        ? at
+        : null;
+    for (const itemId of draft.itemIds)
+      itemRows.push({ workspaceId, itemId, rev, seq, wentOutAt });
+    return {
+      workspaceId,
+      rev,
+      seq,
+      action: draft.action,
+      actorId,
+      holderMemberId: draft.checkout?.holderMemberId ?? null,
+      previousMemberId: draft.previousCheckout?.holderMemberId ?? null,
+      checkoutId: draft.checkout?.id ?? null,
+      previousCheckoutId: draft.previousCheckout?.id ?? null,
+      itemIds: toJson([...draft.itemIds]),
+      subject: draft.itemIds.length ? null : subject,
+      details: toJson(draft.details ?? {}),
+      at,
+      recordedAt: now,
+      lat: draft.lat ?? null,
+      lng: draft.lng ?? null,
+    };
+  });
+  await insertRows(db, 'history', rows);
+  await insertRows(db, 'itemHistory', itemRows);
+}
