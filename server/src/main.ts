@@ -1,0 +1,68 @@
+import { parseArgs } from 'node:util';
+
+import { version } from '../package.json';
+import { StartupError } from './settings';
+
+interface Command {
+  summary: string;
+  /** What follows the command's name, such as FILE. All are required. */
+  operands?: string[];
+  /** Loads its own code, so that a server does not carry the other commands. */
+  run(operands: string[]): Promise<void>;
+}
+
+const commands: Record<string, Command> = {
+  serve: {
+    summary: 'Serve the API and the web app (the default)',
+    run: async () => (await import('./commands/serve')).serve(),
+  },
+};
+
+const usageOf = (name: string): string =>
+  [name, ...(commands[name]?.operands ?? [])].join(' ');
+
+const help = `Usage: gear-tracker [command]
+
+${Object.entries(commands)
+  .map(([name, { summary }]) => `  ${usageOf(name).padEnd(16)}${summary}`)
+  .join('\n')}
+  -h, --help      Show this text
+  -v, --version   Show the version
+
+Settings are environment variables, and none is required:
+
+  PORT, HOST      Where to listen (3000, 127.0.0.1)
+  DATA_DIR        Where data is kept (./data)
+  DATABASE_URL    A PostgreSQL database, in place of the built-in SQLite
+  PUBLIC_URL      The address that links in mail lead to
+  SMTP_URL        The mail server; without it, mail is saved in DATA_DIR/mail
+  MAIL_FROM       The sender of that mail`;
+
+const misuse = (problem: string): StartupError =>
+  new StartupError(`${problem} See gear-tracker --help.`);
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    strict: false,
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      version: { type: 'boolean', short: 'v' },
+    },
+  });
+  if (values.help) return console.log(help);
+  if (values.version) return console.log(version);
+  const [option] = Object.keys(values);
+  if (option) throw misuse(`There is no option "${option}".`);
+
+  const [name = 'serve', ...operands] = positionals;
+  const command = Object.hasOwn(commands, name) && commands[name];
+  if (!command) throw misuse(`There is no command "${name}".`);
+  if (operands.length !== (command.operands?.length ?? 0))
+    throw misuse(`Usage: gear-tracker ${usageOf(name)}.`);
+  await command.run(operands);
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+});
