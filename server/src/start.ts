@@ -4,6 +4,9 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 
 import { openDatabase } from './db/open';
+import type { Job } from './features/mail/job';
+import { startMailer } from './features/mail/mailer';
+import { startReminders } from './features/reminders/job';
 import { buildServer } from './http/server';
 import type { Settings } from './settings';
 import type { Services } from './spine/context';
@@ -42,9 +45,10 @@ export async function startServer(
     publicUrl: () => settings.publicUrl ?? `http://localhost:${port}`,
   };
   const fastify = await buildServer(services, webRoot);
+  const jobs: Job[] = [];
 
   async function stop(): Promise<void> {
-    await fastify.close();
+    await Promise.all([fastify.close(), ...jobs.map(job => job.stop())]);
     await services.nudges.close();
     await services.db.destroy();
   }
@@ -52,6 +56,11 @@ export async function startServer(
   try {
     const url = await fastify.listen({ port, host: settings.host });
     port = (fastify.server.address() as AddressInfo).port;
+    // Only now is the port known, which links in mail may need.
+    jobs.push(
+      startMailer(services, fastify.log),
+      startReminders(services, fastify.log),
+    );
     return { url, fastify, services, stop };
   } catch (error) {
     await stop();

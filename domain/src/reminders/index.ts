@@ -1,1 +1,4 @@
-export {};
+export * from './concerns';
+export * from './schedule';
+export * from './wording';
+export * from './zones';
