@@ -57,6 +57,9 @@ export const oneLine = (text: string): string =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
+type Splitter = (word: string) => string[];
+const afterHyphens: Splitter = word => word.match(/[^-]*-|[^-]+/g) ?? [];
+
 function wrapParagraph(text: string, style: TextStyle, most: number): string[] {
   const lines: string[] = [];
   let line = '';
@@ -70,10 +73,14 @@ function wrapParagraph(text: string, style: TextStyle, most: number): string[] {
     line += piece;
     used += width;
   }
-  for (const word of oneLine(text).split(' ')) {
+  function addWord(word: string, splitters: readonly Splitter[]): void {
     const width = widthOf(word, style);
-    if (width <= most) add(word, width);
-    else for (const one of clustersOf(word)) add(one, widthOf(one, style));
+    const [split, ...finer] = splitters;
+    if (width <= most || !split) add(word, width);
+    else for (const piece of split(word)) addWord(piece, finer);
+  }
+  for (const word of oneLine(text).split(' ')) {
+    addWord(word, [afterHyphens, clustersOf]);
     line += ' ';
     used += widthOf(' ', style);
   }

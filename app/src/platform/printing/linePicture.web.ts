@@ -3,10 +3,12 @@ import { lineBox, type TextMark } from '@gear-tracker/domain';
 /** Over 300 dots an inch for text up to 11 pt. */
 const pixelsPerEm = 48;
 
+const evenUp = (pixels: number): number => 2 * Math.ceil(pixels / 2);
+
 export interface LinePicture {
   width: number;
   height: number;
-  /** One byte a pixel, from black to white. */
+  /** Sixteen greys, two pixels to a byte: quicker to compress than more would be. */
   greys: Uint8Array;
 }
 
@@ -18,20 +20,21 @@ export function linePainter(): (mark: TextMark) => LinePicture {
   const height = (canvas.height = pixelsPerEm * lineBox.height);
 
   return ({ text, bold, size, width: room }) => {
-    const most = Math.ceil((room / size) * pixelsPerEm);
+    const most = evenUp((room / size) * pixelsPerEm);
     if (canvas.width < most) canvas.width = most;
     context.font = `${bold ? 700 : 400} ${pixelsPerEm}px Helvetica, Arial, sans-serif`;
-    const natural = Math.ceil(context.measureText(text).width);
-    const width = Math.max(1, Math.min(most, natural));
+    const natural = evenUp(context.measureText(text).width);
+    const width = Math.max(2, Math.min(most, natural));
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);
     context.fillStyle = 'black';
     context.fillText(text, 0, pixelsPerEm * lineBox.baseline, width);
 
     const { data } = context.getImageData(0, 0, width, height);
-    const greys = new Uint8Array(width * height);
-    for (let pixel = 0; pixel < greys.length; pixel++)
-      greys[pixel] = data[pixel * 4 + 1] ?? 0;
+    const greyAt = (pixel: number): number => (data[pixel * 4 + 1] ?? 0) >> 4;
+    const greys = new Uint8Array((width * height) / 2);
+    for (let pair = 0; pair < greys.length; pair++)
+      greys[pair] = (greyAt(2 * pair) << 4) | greyAt(2 * pair + 1);
     return { width, height, greys };
   };
 }

@@ -48,7 +48,7 @@ function drawOtherScript(mark: TextMark, tools: Tools): pdf.PDFOperator[] {
     Type: 'XObject',
     Subtype: 'Image',
     ColorSpace: 'DeviceGray',
-    BitsPerComponent: 8,
+    BitsPerComponent: 4,
     Width: picture.width,
     Height: picture.height,
   });
