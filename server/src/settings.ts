@@ -7,6 +7,18 @@ const address = (protocol: RegExp, example: string): z.ZodURL =>
 
 const portMessage = 'must be a number from 0 to 65535';
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+// A range of every address would let any caller choose its own.
+const isProxy = (entry: string): boolean =>
+  proxySchema.safeParse(entry).success && !entry.endsWith('/0');
+
 const environmentSchema = z.object({
   PORT: z.coerce
     .number(portMessage)
@@ -24,6 +36,16 @@ const environmentSchema = z.object({
     )
     .optional(),
   PUBLIC_URL: address(/^https?$/, 'https://gear.example.com').optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform(list =>
+      list === 'none' ? [] : list.split(',').map(entry => entry.trim()),
+    )
+    .refine(
+      entries => entries.every(isProxy),
+      'must be none, or addresses and ranges such as loopback,10.0.0.0/8',
+    )
+    .default(['loopback']),
   SMTP_URL: address(
     /^smtps?$/,
     'smtps://user:password@mail.example.com',
@@ -41,6 +63,8 @@ export interface Settings {
   databaseUrl?: string;
   /** Unset, it is localhost with the port that the server got. */
   publicUrl?: string;
+  /** Whose X-Forwarded-For and X-Forwarded-Proto headers are believed. */
+  trustedProxies: string[];
   smtpUrl?: string;
   mailFrom: string;
 }
@@ -66,6 +90,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
+    trustedProxies: data.TRUST_PROXY,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
   };

@@ -1,10 +1,24 @@
 import { type Dialect, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
+/** Gives up on a server that has gone without a word, as when its host loses power. */
+export const connectionOptions = (
+  connectionString: string,
+): pg.ClientConfig => ({
+  connectionString,
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+});
+
 export function postgresDialect(connectionString: string): Dialect {
   // Times and money are bigint columns, and fit a JavaScript number.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({
+    ...connectionOptions(connectionString),
+    // A process that froze or lost its network must not keep a workspace locked.
+    idle_in_transaction_session_timeout: 60_000,
+  });
   // A dropped connection fails its own query. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));

@@ -24,6 +24,10 @@ import type {
 import type { Caller } from '@server/spine/vault';
 import { write } from '@server/spine/write';
 
+import { bodyLimits } from './bodies';
+import { authenticateWith, callerOf, workspaceIdOf } from './callers';
+import { createGuard, type LimitName } from './rateLimits';
+
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export interface Input<Body, Query> {
@@ -42,7 +46,9 @@ interface Endpoint<Body, Query, Reply> {
   query?: z.ZodType<Query>;
   reply?: z.ZodType<Reply>;
   status?: number;
-  /** Fastify's own route options, such as a rate limit or a body limit. */
+  /** The rate limit. Every route that sends mail takes `mail`. */
+  limit?: LimitName;
+  /** Fastify's own route options, such as a body limit. */
   options?: RouteShorthandOptions;
 }
 
@@ -89,18 +95,12 @@ export interface Api {
   ): void;
 }
 
-const workspaceHeaders = z.looseObject({
-  'x-workspace-id': z.string('Send the X-Workspace-Id header.').toUpperCase(),
+const workspaceHeaders = z.object({
+  'x-workspace-id': z.string('Send the X-Workspace-Id header.'),
 });
 const writeHeaders = workspaceHeaders.extend({
   'idempotency-key': idempotencyKeySchema.optional(),
 });
-const callers = new WeakMap<FastifyRequest, Caller>();
-
-const callerOf = (request: FastifyRequest): Caller =>
-  callers.get(request) as Caller;
-const workspaceIdOf = (request: FastifyRequest): string =>
-  request.headers['x-workspace-id'] as string;
 
 /** Runs a request's change through the write helper. A route that must do slow work first calls this itself. */
 export async function answerWithWrite(
@@ -127,13 +127,7 @@ export async function answerWithWrite(
 }
 
 export function createApi(fastify: FastifyInstance, services: Services): Api {
-  // Before the body is read, so that a stranger cannot make us parse one.
-  async function authenticate(request: FastifyRequest): Promise<void> {
-    const [, token] =
-      /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
-    if (!token) throw refuse.signedOut();
-    callers.set(request, services.vault.readAccessToken(token));
-  }
+  const authenticate = authenticateWith(services.vault);
 
   function register<B, Q, R>(
     endpoint: Endpoint<B, Q, R> & { method?: Method; permission?: Requirement },
@@ -153,7 +147,11 @@ export function createApi(fastify: FastifyInstance, services: Services): Api {
       name,
       idSchema,
     ]);
+    const guard = endpoint.limit && createGuard(fastify, endpoint.limit);
     fastify.route({
+      bodyLimit: access.headers ? bodyLimits.workspace : bodyLimits.plain,
+      // Replies to writes are small, and someone is waiting for them.
+      ...(method !== 'GET' && { compress: false }),
       ...endpoint.options,
       method,
       url,
@@ -178,14 +176,15 @@ export function createApi(fastify: FastifyInstance, services: Services): Api {
       async handler(request, reply) {
         const { id = '' } = request.params as { id?: string };
         reply.code(status);
+        const input = {
+          id,
+          body: request.body as B,
+          query: request.query as Q,
+          request,
+          reply,
+        };
         return (
-          (await run({
-            id,
-            body: request.body as B,
-            query: request.query as Q,
-            request,
-            reply,
-          })) ?? {}
+          (await (guard ? guard(request, () => run(input)) : run(input))) ?? {}
         );
       },
     } satisfies RouteOptions);

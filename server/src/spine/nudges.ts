@@ -2,6 +2,8 @@ import { EventEmitter } from 'node:events';
 
 import pg from 'pg';
 
+import { connectionOptions } from '@server/db/postgres';
+
 export interface Nudge {
   accessChanged: boolean;
 }
@@ -54,11 +56,7 @@ async function postgresNudges(connectionString: string): Promise<Nudges> {
   }
 
   async function connect(): Promise<void> {
-    const attempt = new pg.Client({
-      connectionString,
-      connectionTimeoutMillis: 5000,
-      keepAlive: true,
-    });
+    const attempt = new pg.Client(connectionOptions(connectionString));
     attempt.on('error', () => {});
     attempt.on('end', () => {
       client = undefined;

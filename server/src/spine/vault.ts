@@ -18,6 +18,8 @@ import { createSigner, createVerifier } from 'fast-jwt';
 
 import { MINUTE, refuse } from '@gear-tracker/domain';
 
+import { StartupError } from '@server/settings';
+
 export interface Caller {
   userId: string;
   sessionId: string;
@@ -52,7 +54,13 @@ function loadSecret(file: string): string {
       rmSync(draft);
     }
   }
-  return readFileSync(file, 'utf8').trim();
+  const secret = readFileSync(file, 'utf8').trim();
+  // With an empty secret, anyone could sign a token.
+  if (secret.length < 32)
+    throw new StartupError(
+      `${file} is damaged. Restore it from a backup, or delete it to get a new one.`,
+    );
+  return secret;
 }
 
 export function openVault(dataDir: string): Vault {

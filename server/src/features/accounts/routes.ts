@@ -28,6 +28,7 @@ export function accountRoutes(api: Api): void {
     method: 'POST',
     url: '/auth/signup',
     summary: 'Create an account',
+    limit: 'signUp',
     body: signUpSchema,
     status: 201,
     reply: signedInSchema,
@@ -38,6 +39,7 @@ export function accountRoutes(api: Api): void {
     method: 'POST',
     url: '/auth/login',
     summary: 'Sign in with a password',
+    limit: 'signIn',
     body: signInSchema,
     reply: signedInSchema,
     handle: async (services, input) =>

@@ -1,6 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
+import type * as z from 'zod';
 
-import { liveHelloSchema, Refusal } from '@gear-tracker/domain';
+import { liveHelloSchema, Refusal, refuse } from '@gear-tracker/domain';
 
 import { admit } from '@server/spine/admit';
 import type { Services } from '@server/spine/context';
@@ -13,12 +14,20 @@ const changed = JSON.stringify({ changed: true });
 const closeCodeFor = (error: unknown): number =>
   error instanceof Refusal ? 4000 + error.status : 1011;
 
+function readHello(message: string): z.output<typeof liveHelloSchema> {
+  try {
+    return liveHelloSchema.parse(JSON.parse(message));
+  } catch {
+    throw refuse.invalid('message', 'Send an access token and a workspace.');
+  }
+}
+
 async function subscribe(
   services: Services,
   socket: WebSocket,
   message: string,
 ): Promise<void> {
-  const hello = liveHelloSchema.parse(JSON.parse(message));
+  const hello = readHello(message);
   const caller = services.vault.readAccessToken(hello.accessToken);
   const workspaceId = hello.workspaceId.toUpperCase();
   const checkAccess = (): Promise<unknown> =>

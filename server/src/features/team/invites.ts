@@ -43,6 +43,8 @@ export async function invite(
     .select(['id', 'status'])
     .where('workspaceId', '=', workspaceId)
     .where('email', '=', email)
+    // An address can also be on a revoked member, which sorts last.
+    .orderBy('status')
     .executeTakeFirst();
   if (known && known.status !== 'revoked') {
     const message = 'This address is already invited or a member.';

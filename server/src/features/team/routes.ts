@@ -53,6 +53,7 @@ export function teamRoutes(api: Api): void {
     url: '/invites',
     summary: 'Invite someone',
     permission: 'members.manage',
+    limit: 'mail',
     body: newInviteSchema,
     status: 201,
     reply: inviteSchema,
