@@ -54,6 +54,28 @@ export type CodeMatch =
   | { kind: 'item' | 'kit'; id: string }
   | { kind: 'problem'; problem: CodeProblem; code: string };
 
+const swapYAndZ = (code: string): string =>
+  code.replace(/[YZ]/g, letter => (letter === 'Y' ? 'Z' : 'Y'));
+
+/** What a payload names here: gear, gear that is gone, or nothing. */
+function matchPayload(
+  payload: string,
+  library: CodeLibrary,
+): CodeMatch | 'gone' | undefined {
+  const [, prefix, , workspaceId = '', id = ''] =
+    payloadPattern.exec(payload) ?? [];
+  const kind = prefix === 'KIT' ? 'kit' : 'item';
+  if (workspaceId === library.workspaceId) {
+    return (kind === 'kit' ? library.kits : library.items).has(id)
+      ? { kind, id }
+      : 'gone';
+  }
+  const borrowedId = library
+    .index()
+    .byLenderPayload.get(itemPayload(workspaceId, id));
+  return borrowedId && kind === 'item' ? { kind, id: borrowedId } : undefined;
+}
+
 /** Matches a payload, then a whole tag, then a unique whole serial. */
 export function resolveCode(scanned: string, library: CodeLibrary): CodeMatch {
   const code = scanned.trim();
@@ -63,19 +85,17 @@ export function resolveCode(scanned: string, library: CodeLibrary): CodeMatch {
     code,
   });
 
-  const [, prefix, , workspaceId, id] =
-    payloadPattern.exec(code)?.map(part => part.toUpperCase()) ?? [];
-  if (workspaceId && id) {
-    const kind = prefix === 'KIT' ? 'kit' : 'item';
-    if (workspaceId === library.workspaceId) {
-      return (kind === 'kit' ? library.kits : library.items).has(id)
-        ? { kind, id }
-        : problem('gone');
-    }
-    const borrowedId = library
-      .index()
-      .byLenderPayload.get(itemPayload(workspaceId, id));
-    if (borrowedId && kind === 'item') return { kind, id: borrowedId };
+  const isPayload = payloadPattern.test(code);
+  if (isPayload) {
+    const payload = code.toUpperCase();
+    // Layouts that lose the colon, such as the German one, may also swap Y and Z.
+    const readings = code.includes(':')
+      ? [payload]
+      : [payload, swapYAndZ(payload)];
+    const matches = readings.map(reading => matchPayload(reading, library));
+    const match = matches.find(found => typeof found === 'object');
+    if (match) return match;
+    if (matches.includes('gone')) return problem('gone');
   }
 
   const { byTag, bySerial } = library.index();
@@ -83,7 +103,7 @@ export function resolveCode(scanned: string, library: CodeLibrary): CodeMatch {
   const itemId = byTag.get(key) ?? bySerial.get(key);
   if (itemId) return { kind: 'item', id: itemId };
   if (itemId === null) return problem('shared_serial');
-  if (workspaceId || foreignPayloadPattern.test(code))
+  if (isPayload || foreignPayloadPattern.test(code))
     return problem('other_workspace');
   const couldBeTag =
     code.length <= limits.nameLength &&

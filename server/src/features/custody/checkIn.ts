@@ -77,13 +77,11 @@ function returnHistory(
     .map(({ itemId }) => itemId);
   return [
     ...(plain.length ? [{ ...common, itemIds: plain }] : []),
-    ...entries
-      .filter(hasFindings)
-      .map(entry => ({
-        ...common,
-        itemIds: [entry.itemId],
-        details: { ...common.details, ...findingsOf(entry) },
-      })),
+    ...entries.filter(hasFindings).map(entry => ({
+      ...common,
+      itemIds: [entry.itemId],
+      details: { ...common.details, ...findingsOf(entry) },
+    })),
   ];
 }
 

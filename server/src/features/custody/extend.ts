@@ -10,7 +10,7 @@ import {
 
 import { fromJson } from '@server/db';
 import { findRow, updateRows } from '@server/spine/collection';
-import type { WriteContext } from '@server/spine/context';
+import { seesItem, type WriteContext } from '@server/spine/context';
 
 import { checkouts, describeCheckout } from './collection';
 import type { Reversal } from './reversal';
@@ -24,6 +24,11 @@ export async function extend(
   const checkout = await findRow(context, checkouts, id);
   if (!mayActFor(context.actor, checkout.holderMemberId))
     throw refuse.forbidden('Your role lets you extend only your own loans.');
+  const itemIds = fromJson(checkout.openItemIds);
+  if (!itemIds.every(itemId => seesItem(context, itemId)))
+    throw refuse.forbidden(
+      'This loan also holds gear that is not shared with you.',
+    );
   if (checkout.returnedAt !== null)
     throw refuse.conflict(
       'closed',
@@ -33,7 +38,6 @@ export async function extend(
   requireDueAfter(checkout.outAt, dueAt);
 
   const at = actionTime(input.at, context.now);
-  const itemIds = fromJson(checkout.openItemIds);
   const overrode =
     dueAt > checkout.dueAt &&
     (await requireClear(context, {
@@ -54,7 +58,7 @@ export async function extend(
   });
   context.undo = {
     action: 'extended',
-    due: { checkoutId: id, from: checkout.dueAt, to: dueAt },
+    due: { checkoutId: id, itemIds, from: checkout.dueAt, to: dueAt },
   } satisfies Reversal;
   return describeCheckout(context, { ...checkout, dueAt });
 }

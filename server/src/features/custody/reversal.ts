@@ -9,5 +9,5 @@ export interface Reversal {
   released?: { checkoutId: string; itemIds: string[] }[];
   /** Items as they were before its findings. */
   health?: ({ itemId: string } & ItemHealth)[];
-  due?: { checkoutId: string; from: number; to: number };
+  due?: { checkoutId: string; itemIds: string[]; from: number; to: number };
 }

@@ -173,10 +173,12 @@ export async function requireClear(
   context: ReadContext,
   { items, span, bookingId, override, blockers = [], kits = [] }: Clearance,
 ): Promise<boolean> {
+  // A reservation that has ended is fulfilled, so it cannot hold up a late checkout.
+  const ahead = { ...span, start: Math.max(span.start, context.now) };
   // Hard blockers go alone: a device requeues the rest, and only then is asked about reservations.
   const found = blockers.length
     ? blockers
-    : await reservationBlockers(context, items, span, bookingId);
+    : await reservationBlockers(context, items, ahead, bookingId);
   if (!found.length) return false;
   if (!blockers.length && override) {
     if (mayOverride(context.actor)) return true;

@@ -85,11 +85,9 @@ export async function undo(
   const checkoutOf = (id: string): CheckoutRow =>
     checkouts.get(id) as CheckoutRow;
   const openedItemIds = opened ? fromJson(checkoutOf(opened).itemIds) : [];
-  const dueItemIds = due
-    ? fromJson(checkoutOf(due.checkoutId).openItemIds)
-    : [];
   const movedItemIds = unique([
     ...openedItemIds,
+    ...(due?.itemIds ?? []),
     ...released.flatMap(loan => loan.itemIds),
   ]);
   const healthItemIds = health.map(({ itemId }) => itemId);
@@ -104,12 +102,17 @@ export async function undo(
   }
 
   const at = actionTime(input.at, context.now);
-  const log = (itemIds: string[], checkout?: CheckoutRow): void => {
+  const log = (
+    itemIds: string[],
+    checkout?: CheckoutRow,
+    previousCheckout?: CheckoutRow,
+  ): void => {
     if (itemIds.length)
       context.history.push({
         action: 'undone',
         itemIds,
         checkout,
+        previousCheckout,
         at,
         lat,
         lng,
@@ -125,17 +128,21 @@ export async function undo(
       Math.max(at, checkout.outAt),
     );
     await updateRows(context, 'checkouts', [opened], { undone: 1 });
-    log(openedItemIds, checkout);
+    const handedOver = new Set(released.flatMap(loan => loan.itemIds));
+    log(
+      openedItemIds.filter(id => !handedOver.has(id)),
+      checkout,
+    );
   }
   for (const { checkoutId, itemIds } of released) {
     await restoreItems(context, checkoutOf(checkoutId), itemIds);
-    if (!opened) log(itemIds, checkoutOf(checkoutId));
+    log(itemIds, checkoutOf(checkoutId), checkouts.get(opened ?? ''));
   }
   if (due) {
     await updateRows(context, 'checkouts', [due.checkoutId], {
       dueAt: due.from,
     });
-    log(dueItemIds, checkoutOf(due.checkoutId));
+    log(due.itemIds, checkoutOf(due.checkoutId));
   }
   // What somebody has found out about an item since then stands.
   const reassessed = new Set(

@@ -1,8 +1,4 @@
-import type {
-  ItemChange,
-  ItemWithStatus,
-  NewItem,
-} from '@gear-tracker/domain';
+import type { ItemChange, ItemWithStatus, NewItem } from '@gear-tracker/domain';
 
 import { insertRows, type Row } from '@server/db';
 import { requirePlanRoom } from '@server/features/team/plan';

@@ -20,7 +20,6 @@ import { type Cursor, readCursor, viewOf, writeCursor } from './cursor';
 // A round sends, table by table, the rows stamped after `since` and up to the revision at its start.
 // A row that changes between pages moves past that revision, so the next round brings it.
 
-const rowsPerPage = 2000;
 const tables = [
   ...(Object.keys(syncedCollections) as Kind[]),
   'tombstones' as const,
@@ -114,6 +113,7 @@ function usableCursor(context: ReadContext, text: string): Cursor | null {
 export async function pull(
   context: ReadContext,
   cursorText: string,
+  rowsPerPage = 2000,
 ): Promise<SyncPage> {
   const { revision } = context.workspace;
   const known = usableCursor(context, cursorText);
