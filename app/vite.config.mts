@@ -111,6 +111,7 @@ function installable(): Plugin[] {
       maximumFileSizeToCacheInBytes: 5_000_000,
       navigateFallback: `${base}index.html`,
       navigateFallbackAllowlist: [/^\/app\//],
+      importScripts: ['reminder-taps.js'],
       inlineWorkboxRuntime: true,
       clientsClaim: true,
       // A new version waits until the app is closed, so work is never cut off.

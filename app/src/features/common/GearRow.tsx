@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { Row, type RowProps } from '@app/components';
+import { holderName, useGear, useNow, useSelect } from '@app/store';
+
+import { StatusBadge, UnsyncedBadge } from './badges';
+
+/** An item in any list: its name, tag, holder and status. */
+export function GearRow({
+  itemId,
+  ...row
+}: { itemId: string } & Partial<RowProps>): ReactElement | null {
+  const gear = useGear(itemId);
+  const members = useSelect(state => state.records.members);
+  const now = useNow();
+  if (!gear) return null;
+  const { item, checkout, unsynced } = gear;
+  return (
+    <Row
+      title={item.name}
+      subtitle={
+        checkout
+          ? `${item.assetTag} · ${holderName(checkout, members)}`
+          : item.assetTag
+      }
+      trailing={<StatusBadge gear={gear} now={now} />}
+      badges={unsynced && <UnsyncedBadge />}
+      chevron={false}
+      {...row}
+    />
+  );
+}

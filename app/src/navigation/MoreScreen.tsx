@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { groupBy } from '@gear-tracker/domain';
+
+import { Page, Row, Section } from '@app/components';
+import { AccountSection } from '@app/features/account/components/AccountSection';
+
+import { useGo } from './routes';
+import { useMenu } from './useMenu';
+
+export function MoreScreen(): ReactElement {
+  const go = useGo();
+  return (
+    <Page root title="More">
+      {[...groupBy(useMenu(), entry => entry.group)].map(([group, entries]) => (
+        <Section key={group} title={group}>
+          {entries.map(({ label, icon, hue, route }) => (
+            <Row
+              key={route}
+              title={label}
+              icon={icon}
+              hue={hue}
+              onPress={() => go.navigate(route)}
+            />
+          ))}
+        </Section>
+      ))}
+      <AccountSection />
+    </Page>
+  );
+}

@@ -1,0 +1,209 @@
+import {
+  configureStore,
+  createSlice,
+  type PayloadAction,
+  type Store,
+} from '@reduxjs/toolkit';
+
+import type { Me, Membership, SignedIn } from '@gear-tracker/domain';
+
+import { openCache } from '@app/platform/cache';
+import type { Cache } from '@app/platform/contracts';
+import { host } from '@app/platform/host';
+import { position } from '@app/platform/position';
+import { secrets } from '@app/platform/secrets';
+
+import { type ApiClient, type Call, createApiClient } from '../api/client';
+import { eraseReplica, openReplica, type Replica } from '../replica';
+
+/** Stored on the device, so that the app opens signed in without a network. */
+export interface AccountState {
+  serverUrl: string | null;
+  me: Me | null;
+  workspaceId: string | null;
+  /** Offered again after a session ends. */
+  lastEmail: string;
+  /** Why the user is back at sign-in or at the choice of workspace. */
+  notice: string | null;
+  /** False after signing out, since a browser that was offline then still has its cookie. */
+  mayResume: boolean;
+}
+
+const storageKey = 'account';
+const signedOutMessage = 'signed-out';
+
+const slice = createSlice({
+  name: 'account',
+  initialState: {
+    serverUrl: null,
+    me: null,
+    workspaceId: null,
+    lastEmail: '',
+    notice: null,
+    mayResume: true,
+  } as AccountState,
+  reducers: {
+    changed: (state, { payload }: PayloadAction<Partial<AccountState>>) =>
+      void Object.assign(state, payload),
+  },
+});
+
+export const membershipOf = ({
+  me,
+  workspaceId,
+}: AccountState): Membership | undefined =>
+  me?.memberships.find(membership => membership.workspaceId === workspaceId);
+
+/** Who is signed in on this device, at which server, and in which workspace. */
+export class Account {
+  readonly store: Store<AccountState>;
+  private readonly device: Cache;
+  private client: ApiClient | undefined;
+  private replica: Replica | undefined;
+
+  private constructor(device: Cache, stored: Partial<AccountState>) {
+    this.device = device;
+    const serverUrl = host.fixedServerUrl ?? stored.serverUrl ?? null;
+    this.store = configureStore({
+      reducer: slice.reducer,
+      preloadedState: { ...slice.getInitialState(), ...stored, serverUrl },
+      devTools: false,
+    });
+    host.onOtherTabs(message => {
+      if (message === signedOutMessage)
+        this.store.dispatch(
+          slice.actions.changed({ me: null, mayResume: false }),
+        );
+    });
+  }
+
+  static async open(): Promise<Account> {
+    const device = await openCache('device');
+    const account = new Account(
+      device,
+      JSON.parse(
+        (await device.read(storageKey)).get(storageKey) ?? '{}',
+      ) as Partial<AccountState>,
+    );
+    const { me, mayResume } = account.state;
+    if (me) account.reloadMe().catch(() => {});
+    // A browser may have lost its storage and kept its cookie.
+    else if (secrets.usesCookie && mayResume)
+      await account.reloadMe().catch(() => {});
+    return account;
+  }
+
+  get state(): AccountState {
+    return this.store.getState();
+  }
+
+  get api(): ApiClient {
+    const serverUrl = this.state.serverUrl ?? '';
+    if (this.client?.serverUrl !== serverUrl) {
+      this.client = createApiClient({
+        serverUrl,
+        secrets,
+        userId: () => this.state.me?.user.id,
+        onSessionEnded: () => {
+          if (this.state.me)
+            void this.change({
+              me: null,
+              notice:
+                'Your session has ended. Sign in again. Unsent changes are kept.',
+            });
+        },
+      });
+    }
+    return this.client;
+  }
+
+  async change(change: Partial<AccountState>): Promise<void> {
+    this.store.dispatch(slice.actions.changed(change));
+    await this.device.write({
+      put: { [storageKey]: JSON.stringify(this.state) },
+    });
+  }
+
+  /** Makes a call that answers with a session, such as sign-in or sign-up. Phones name the server. */
+  async signIn(
+    call: Call,
+    serverUrl: string | null = this.state.serverUrl,
+  ): Promise<void> {
+    await this.change({ serverUrl });
+    await this.api.adopt(
+      await this.api.callOpen<SignedIn>({ method: 'POST', ...call }),
+    );
+    await this.reloadMe();
+    await this.change({ notice: null, mayResume: true });
+  }
+
+  /** Learns the user's workspaces again, and opens `workspaceId`, the present one or the first. */
+  async reloadMe(workspaceId?: string): Promise<void> {
+    const before = this.state;
+    const me = await this.api.call<Me>({ url: '/me' });
+    if (before.me && !this.state.me) return;
+    const isMember = (id: string | null | undefined): boolean =>
+      me.memberships.some(membership => membership.workspaceId === id);
+    const lost =
+      before.me?.memberships.filter(
+        membership => !isMember(membership.workspaceId),
+      ) ?? [];
+    await this.change({
+      me,
+      lastEmail: me.user.email,
+      workspaceId:
+        [workspaceId, this.state.workspaceId].find(isMember) ??
+        me.memberships[0]?.workspaceId ??
+        null,
+      ...(lost[0] && {
+        notice: `You are no longer a member of ${lost[0].workspaceName}. Changes that were not sent by then were not recorded.`,
+      }),
+    });
+    await this.erase(before, lost);
+  }
+
+  async signOut(): Promise<void> {
+    const before = this.state;
+    await this.change({
+      me: null,
+      notice: null,
+      lastEmail: '',
+      mayResume: false,
+    });
+    host.tellOtherTabs(signedOutMessage);
+    await Promise.all([
+      this.erase(before, before.me?.memberships ?? []),
+      this.api.signOut().catch(() => {}),
+    ]);
+  }
+
+  async openWorkspace({
+    workspaceId,
+    memberId,
+  }: Pick<Membership, 'workspaceId' | 'memberId'>): Promise<Replica> {
+    this.replica = await openReplica({
+      identity: { workspaceId, memberId },
+      cache: await cacheOf(this.state, workspaceId),
+      api: this.api,
+      host,
+      position,
+      onRemoved: () => void this.reloadMe().catch(() => {}),
+    });
+    return this.replica;
+  }
+
+  private async erase(
+    owner: AccountState,
+    memberships: readonly Membership[],
+  ): Promise<void> {
+    for (const { workspaceId } of memberships) {
+      if (this.replica?.workspaceId === workspaceId) await this.replica.close();
+      await eraseReplica(await cacheOf(owner, workspaceId));
+    }
+  }
+}
+
+const cacheOf = (
+  { serverUrl, me }: AccountState,
+  workspaceId: string,
+): Promise<Cache> => openCache(`${serverUrl} ${me?.user.id} ${workspaceId}`);

@@ -1,0 +1,157 @@
+import type { Cache, Host, Position } from '@app/platform/contracts';
+
+import type { ApiClient, Call } from './api/client';
+import { createCustody, type Custody } from './custody';
+import {
+  createMemory,
+  loadRemembered,
+  type Memory,
+  rememberedPrefix,
+} from './memory';
+import { loadQueue, Outbox } from './outbox/Outbox';
+import { eraseRecords, loadRecords } from './records/storage';
+import { createSave, type Save } from './save';
+import {
+  createWorkspaceStore,
+  type Identity,
+  syncChanged,
+  type WorkspaceStore,
+} from './state';
+import { listenLive } from './sync/live';
+import { createLoop } from './sync/loop';
+import { isRemoval, loadSyncState, Synchronizer } from './sync/Synchronizer';
+
+/** This device's copy of one workspace, and all the ways to change it. */
+export interface Replica extends Identity {
+  store: WorkspaceStore;
+  custody: Custody;
+  memory: Memory;
+  cache: Cache;
+  save: Save;
+  /** Asks the server, for what the device does not keep. */
+  call<T>(call: Call): Promise<T>;
+  /** The server's time, as best the device knows it. */
+  now(): number;
+  /** Resolves to the error, or null. */
+  sync(): Promise<Error | null>;
+  /** Starts syncing by itself: now, on a nudge, on reconnect and in the foreground. */
+  goLive(): void;
+  close(): Promise<void>;
+}
+
+export interface ReplicaParts {
+  identity: Identity;
+  cache: Cache;
+  api: ApiClient;
+  host: Pick<
+    Host,
+    | 'exclusive'
+    | 'tellOtherTabs'
+    | 'onOtherTabs'
+    | 'watchOnline'
+    | 'onForeground'
+  >;
+  position: Pick<Position, 'recent'>;
+  /** The server says that this person is no longer a member. */
+  onRemoved(): void;
+}
+
+/** Leaves only the outbox: unsent work goes out when its owner is back. */
+export async function eraseReplica(cache: Cache): Promise<void> {
+  await eraseRecords(cache);
+  await cache.write({ removePrefix: rememberedPrefix });
+}
+
+/** Opens from the cache alone, without the network. */
+export async function openReplica({
+  identity,
+  cache,
+  api,
+  host,
+  position,
+  onRemoved,
+}: ReplicaParts): Promise<Replica> {
+  const { workspaceId, memberId } = identity;
+  // The queue first: an entry that another tab finishes meanwhile is then in the records.
+  const [queue, { records, cursor }, sync, remembered] = await Promise.all([
+    loadQueue(cache),
+    loadRecords(cache),
+    loadSyncState(cache),
+    loadRemembered(cache),
+  ]);
+  const store = createWorkspaceStore({
+    identity,
+    records,
+    queue,
+    sync,
+    remembered,
+  });
+  const channel = `outbox:${memberId}`;
+  const outbox = new Outbox(store, cache, () => host.tellOtherTabs(channel));
+  let closed = false;
+
+  async function call<T>(request: Call): Promise<T> {
+    const reply = await api.call<T>({
+      ...request,
+      headers: { ...request.headers, 'x-workspace-id': workspaceId },
+    });
+    // A reply that arrives after sign-out must not refill the cache.
+    if (closed) throw new Error('This workspace was closed.');
+    return reply;
+  }
+
+  const synchronizer = new Synchronizer({
+    store,
+    cache,
+    outbox,
+    cursor,
+    call,
+    exclusive: job => host.exclusive(channel, job),
+  });
+  const loop = createLoop(
+    () => synchronizer.exchange(),
+    error => {
+      store.dispatch(syncChanged({ problem: error?.message ?? null }));
+      if (isRemoval(error)) onRemoved();
+    },
+  );
+  const now = (): number => Date.now() + store.getState().sync.clockOffset;
+  const stoppers = [
+    host.onOtherTabs(message => {
+      if (message === channel) outbox.reload().then(loop.run, loop.run);
+    }),
+  ];
+
+  return {
+    ...identity,
+    store,
+    cache,
+    call,
+    now,
+    sync: loop.run,
+    save: createSave(call, outbox, loop),
+    memory: createMemory(store, cache),
+    custody: createCustody({
+      store,
+      outbox,
+      now,
+      recentPosition: () => position.recent(),
+      send: loop.run,
+    }),
+    goLive() {
+      const live = listenLive(api, workspaceId, loop.run);
+      const wake = (): void => {
+        live.wake();
+        void loop.run();
+      };
+      // Going offline syncs too: the attempt is what tells a dead network from a LAN without internet.
+      stoppers.push(live.stop, host.watchOnline(wake), host.onForeground(wake));
+    },
+    async close() {
+      closed = true;
+      for (const stop of stoppers) stop();
+      loop.stop();
+      await outbox.idle();
+    },
+  };
+}
