@@ -1,16 +1,32 @@
 import { fileURLToPath } from 'node:url';
 
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
 const folder = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
+
+const onSqlite: TestProjectConfiguration = {
+  extends: true,
+  test: {
+    name: 'sqlite',
+    include: ['{domain,server,packages}/**/*.test.ts'],
+    env: { TEST_DATABASE_URL: '' },
+  },
+};
+
+const onPostgres: TestProjectConfiguration = {
+  extends: true,
+  test: { name: 'postgres', include: ['server/**/*.test.ts'] },
+};
 
 export default defineConfig({
   resolve: {
     alias: { '@server': folder('server/src'), '@app': folder('app/src') },
   },
   test: {
-    include: ['{domain,server,packages}/**/*.test.ts'],
+    projects: process.env.TEST_DATABASE_URL
+      ? [onSqlite, onPostgres]
+      : [onSqlite],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

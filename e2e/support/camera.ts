@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
-import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
 import { installCamera } from './cameraInPage';
+import { writeBarcode } from './zxing';
 
 type Format = 'QRCode' | 'DataMatrix' | 'Code128' | 'Code39';
 
@@ -12,15 +10,6 @@ export type Code =
   string | { qrPayload: string } | { text: string; format: Format };
 
 export type CameraKind = 'working' | 'denied' | 'absent';
-
-// The library's default is to fetch its encoder from a CDN.
-prepareZXingModule({
-  overrides: {
-    wasmBinary: readFileSync(
-      require.resolve('zxing-wasm/writer/zxing_writer.wasm'),
-    ),
-  },
-});
 
 async function symbolOf(code) {
   const text = code.qrPayload ?? code.text ?? code;

@@ -1,34 +1,53 @@
 import sharp from 'sharp';
 
 import { rasterisePdf } from './rasterisePdf';
+import { readBarcodes } from './zxing';
 
 const frame = { width: 1920, height: 1080 };
-/** What a phone held upright shows of that frame, less a margin. */
-const inView = { width: 400, height: 400 };
+/** The side of the square that a phone held upright has in its frame guide. */
+const inView = 440;
 
-/**
- * A .y4m video of one page of a PDF, as a camera would see it when aimed at what is printed.
- * `area` picks a part of the page, in fractions of its size; a full sheet is too small to read.
- */
-export async function videoOfPdf(bytes, { page = 0, area }: any = {}) {
-  const { data, width, height } = (await rasterisePdf(bytes, 300))[page];
-  let paper = sharp(data, { raw: { width, height, channels: 4 } });
-  if (area) {
-    paper = paper.extract({
-      left: Math.floor(area.left * width),
-      top: Math.floor(area.top * height),
-      width: Math.floor(area.width * width),
-      height: Math.floor(area.height * height),
-    });
-  }
-  const print = await sharp(await paper.png().toBuffer())
-    .trim()
-    .resize({ ...inView, fit: 'inside' })
-    .toBuffer();
+/** The printed square around each code, as if the labels had been peeled off the sheet. */
+async function cutOutCodes(page) {
+  const { data, width, height } = page;
+  const codes = await readBarcodes(page, { maxNumberOfSymbols: 255 });
+  if (codes.length === 0) throw new Error('The PDF shows no readable code.');
+  const columns = Math.ceil(Math.sqrt(codes.length));
+  const rows = Math.ceil(codes.length / columns);
+  const cell = Math.floor(inView / columns);
+
+  return Promise.all(
+    codes.map(async ({ position: { topLeft, bottomRight } }, index) => {
+      const size = bottomRight.x - topLeft.x;
+      const margin = Math.min(Math.round(size / 8), topLeft.x, topLeft.y);
+      const input = await sharp(data, { raw: { width, height, channels: 4 } })
+        .extract({
+          left: topLeft.x - margin,
+          top: topLeft.y - margin,
+          width: size + 2 * margin,
+          height: size + 2 * margin,
+        })
+        .resize(cell, cell)
+        .png()
+        .toBuffer();
+      const x = (index % columns) - columns / 2;
+      const y = Math.floor(index / columns) - rows / 2;
+      return {
+        input,
+        left: Math.round(frame.width / 2 + x * cell),
+        top: Math.round(frame.height / 2 + y * cell),
+      };
+    }),
+  );
+}
+
+/** A .y4m video of the codes on a PDF's first page, up to about nine, laid together before the lens. */
+export async function videoOfPdf(bytes: Uint8Array) {
+  const [page] = await rasterisePdf(bytes, 300);
   const brightness = await sharp({
     create: { ...frame, channels: 3, background: 'white' },
   })
-    .composite([{ input: print }])
+    .composite(await cutOutCodes(page))
     .extractChannel('green')
     .raw()
     .toBuffer();

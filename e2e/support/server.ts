@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-const program = join(__dirname, '../../dist/server/main.js');
+export const program = join(__dirname, '../../dist/server/main.js');
 
 /** The built server as a process of its own. `stop` then `start` keeps its address and data. */
 export class ServerProcess {

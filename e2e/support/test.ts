@@ -9,7 +9,7 @@ import {
   test as base,
 } from '@playwright/test';
 
-import { type Client, password } from '../../server/test/client';
+import { password } from '../../server/test/client';
 import { launchOptions } from './browser';
 import { Camera, type CameraKind } from './camera';
 import { videoOfPdf } from './pdfVideo';
@@ -18,6 +18,12 @@ import { ServerProcess } from './server';
 export * from '../../server/test/client';
 export { desktop, phone } from './browser';
 export { expect };
+
+/** A test client, or a member of the demo's team. */
+interface Person {
+  email: string;
+  password?: string;
+}
 
 interface DeviceOptions extends BrowserContextOptions {
   /** A steerable camera of this kind, or a browser from `cameraFromPdf`. */
@@ -35,15 +41,9 @@ export interface Device {
 
 interface Fixtures {
   /** Opens the app in a browser of its own, signed in as this person, or signed out without one. */
-  device(
-    person?: Pick<Client, 'email'> | null,
-    options?: DeviceOptions,
-  ): Promise<Device>;
-  /** Starts a Chromium whose real camera plays the PDF. Give it to `device` as `camera`. */
-  cameraFromPdf(
-    pdf: Uint8Array,
-    view?: { page?: number; area?: object },
-  ): Promise<Browser>;
+  device(person?: Person | null, options?: DeviceOptions): Promise<Device>;
+  /** Starts a Chromium whose real camera shows the PDF's labels. Give it to `device` as `camera`. */
+  cameraFromPdf(pdf: Uint8Array): Promise<Browser>;
   /** Uncaught errors and content policy violations. Any that is left fails the test. */
   pageProblems: string[];
 }
@@ -62,9 +62,9 @@ async function reportProblems(context: BrowserContext, problems: string[]) {
   );
 }
 
-async function signIn(context: BrowserContext, email: string) {
+async function signIn(context: BrowserContext, person: Person) {
   const reply = await context.request.post('/auth/login', {
-    data: { email, password },
+    data: { email: person.email, password: person.password ?? password },
     headers: { 'x-session-cookie': '1' },
   });
   await expect(reply).toBeOK();
@@ -98,9 +98,9 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
 
   async cameraFromPdf({ playwright }, use, testInfo) {
     const browsers = [];
-    await use(async (pdf, view) => {
+    await use(async pdf => {
       const video = testInfo.outputPath(`camera-${browsers.length}.y4m`);
-      await writeFile(video, await videoOfPdf(pdf, view));
+      await writeFile(video, await videoOfPdf(pdf));
       const browser = await playwright.chromium.launch({
         args: [
           ...launchOptions.args,
@@ -127,7 +127,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
         });
         contexts.push(context);
         await reportProblems(context, pageProblems);
-        if (person) await signIn(context, person.email);
+        if (person) await signIn(context, person);
         const page = await context.newPage();
         const lens = steerable ? await Camera.attach(page, camera) : undefined;
         await page.goto(path);

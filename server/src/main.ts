@@ -16,6 +16,10 @@ const commands: Record<string, Command> = {
     summary: 'Serve the API and the web app (the default)',
     run: async () => (await import('./commands/serve')).serve(),
   },
+  demo: {
+    summary: 'Serve a sample film company from ./demo-data',
+    run: async () => (await import('./commands/demo')).demo(),
+  },
 };
 
 const usageOf = (name: string): string =>
@@ -34,6 +38,7 @@ Settings are environment variables, and none is required:
   PORT, HOST      Where to listen (3000, 127.0.0.1)
   DATA_DIR        Where data is kept (./data)
   DATABASE_URL    A PostgreSQL database, in place of the built-in SQLite
+  TRUST_PROXY     Which reverse proxies are believed (loopback)
   PUBLIC_URL      The address that links in mail lead to
   SMTP_URL        The mail server; without it, mail is saved in DATA_DIR/mail
   MAIL_FROM       The sender of that mail`;

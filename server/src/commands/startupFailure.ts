@@ -1,8 +1,6 @@
 import { type Settings, StartupError } from '@server/settings';
 
-type SystemError = NodeJS.ErrnoException & { severity?: string };
-
-const networkCalls = ['connect', 'getaddrinfo', 'read'];
+type SystemError = NodeJS.ErrnoException;
 
 function describeListening(
   { code }: SystemError,
@@ -16,23 +14,13 @@ function describeListening(
 }
 
 function describe(error: SystemError, settings: Settings): string | undefined {
-  const { code, syscall = '', message } = error;
+  const { code, syscall, message } = error;
   const namesHost = 'hostname' in error && error.hostname === settings.host;
   if (syscall === 'listen' || namesHost)
     return describeListening(error, settings);
 
   if (error.path?.startsWith(settings.dataDir) || code?.startsWith('SQLITE_'))
     return `The data in ${settings.dataDir} cannot be opened (${message}). Check DATA_DIR.`;
-
-  // The address is left out of the message, since it may hold a password.
-  const fromPostgres =
-    error.severity ||
-    networkCalls.includes(syscall) ||
-    error instanceof AggregateError ||
-    code === 'ERR_INVALID_URL' ||
-    /connection|password|SSL|certificate/i.test(message);
-  if (settings.databaseUrl && fromPostgres)
-    return `The PostgreSQL database cannot be opened (${message || code}). Check that it is running, and check DATABASE_URL.`;
   return undefined;
 }
 
