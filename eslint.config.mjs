@@ -8,8 +8,37 @@ import tseslint from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
+const screens = ['app/src/features', 'app/src/navigation'];
+
 /** Imports run one way: screens → store → platform, and app or server → domain. */
-const forbid = (files, group) => ({
+const mayNotImport = {
+  domain: ['app', 'server', 'packages'],
+  packages: ['app', 'server'],
+  'server/src': ['app'],
+  'app/src': ['server', 'packages'],
+  'app/src/components': ['app/src/features', 'app/src/store'],
+  'app/src/theme': ['app/src/features', 'app/src/store'],
+  'app/src/store': [...screens, 'app/src/components'],
+  'app/src/platform': [...screens, 'app/src/components', 'app/src/store'],
+};
+
+const zones = Object.entries(mayNotImport).map(([target, from]) => ({
+  target,
+  from,
+  message:
+    'Imports run screens → store → platform, and app or server → domain.',
+}));
+
+const resolver = options => ({
+  'import-x/resolver-next': [
+    createTypeScriptImportResolver({
+      project: `${import.meta.dirname}/tsconfig.base.json`,
+      ...options,
+    }),
+  ],
+});
+
+const forbidPackages = (files, group) => ({
   files,
   ignores: tests,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
@@ -24,9 +53,7 @@ export default tseslint.config(
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
       'import-x/ignore': ['node_modules'],
-      'import-x/resolver-next': [
-        createTypeScriptImportResolver({ project: 'tsconfig.base.json' }),
-      ],
+      ...resolver(),
     },
     rules: {
       eqeqeq: ['error', 'smart'],
@@ -86,27 +113,21 @@ export default tseslint.config(
       ],
     },
   },
-  forbid(['domain/**'], ['@app/*', '@server/*', 'node:*', 'react*']),
-  forbid(['packages/**'], ['@app/*', '@server/*', '@gear-tracker/server']),
-  forbid(['server/src/**'], ['@app/*']),
-  forbid(['app/src/**'], ['@server/*', 'node:*']),
-  forbid(
-    ['app/src/components/**', 'app/src/theme/**'],
-    ['@server/*', '@app/features/*', '@app/store', '@app/store/*'],
-  ),
-  forbid(
-    ['app/src/store/**'],
-    ['@server/*', '@app/features/*', '@app/components', '@app/navigation/*'],
-  ),
-  forbid(
-    ['app/src/platform/**'],
-    [
-      '@server/*',
-      '@app/features/*',
-      '@app/components',
-      '@app/navigation/*',
-      '@app/store',
-      '@app/store/*',
-    ],
-  ),
+  {
+    files: ['**/*.web.{ts,tsx}'],
+    settings: resolver({
+      extensions: ['.web.tsx', '.web.ts', '.tsx', '.ts', '.js', '.json'],
+    }),
+  },
+  {
+    ignores: tests,
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones },
+      ],
+    },
+  },
+  forbidPackages(['domain/**'], ['node:*', 'react*']),
+  forbidPackages(['app/src/**'], ['node:*']),
 );

@@ -26,7 +26,7 @@ const targets = {
       'app/src',
       'app/vite.config.mts',
     ],
-    command: 'npx vite build -c app/vite.config.mts --logLevel warn',
+    command: 'npx vite build -c app/vite.config.mts --logLevel error',
   },
 };
 
