@@ -1,3 +1,17 @@
 import type { Feature } from '@app/navigation/routes';
 
-export const labels: Feature = { screens: [], menu: [] };
+import { LabelsScreen } from './screens/LabelsScreen';
+
+export const labels: Feature = {
+  screens: [{ name: 'Labels', path: 'labels', component: LabelsScreen }],
+  menu: [
+    {
+      label: 'Labels',
+      icon: 'printer',
+      hue: 'gray',
+      group: 'Production',
+      route: 'Labels',
+      permission: 'gear.view',
+    },
+  ],
+};
