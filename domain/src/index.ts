@@ -4,5 +4,6 @@ export * from './documents';
 export * from './events';
 export * from './gear';
 export * from './reminders';
+export * from './scanning';
 export * from './sync';
 export * from './team';

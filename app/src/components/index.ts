@@ -27,6 +27,8 @@ export { Section } from './lists/Section';
 export { SwitchRow } from './lists/SwitchRow';
 export { FormPage } from './pages/FormPage';
 export { Frame } from './pages/Frame';
+export { ModalBar } from './pages/ModalBar';
+export { ModalWindow } from './pages/ModalWindow';
 export { ListPage, Page } from './pages/Page';
 export {
   type Hue,

@@ -1,17 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, useMemo } from 'react';
+import {
+  type ComponentType,
+  type ReactElement,
+  useCallback,
+  useMemo,
+} from 'react';
 
 import { navigationTheme, useTheme } from '@app/components';
 import { WhoHasWhatScreen } from '@app/features/custody/screens/WhoHasWhatScreen';
 import { GearScreen } from '@app/features/gear/screens/GearScreen';
 import { HomeScreen } from '@app/features/home/screens/HomeScreen';
 import { ScanScreen } from '@app/features/scan/screens/ScanScreen';
+import { useRefusalAlerts } from '@app/features/sync/useRefusalAlerts';
 
 import { linking, screens } from './linking';
 import { MoreScreen } from './MoreScreen';
-import type { Navigation, Routes, TabRoutes } from './routes';
+import type { Navigation, Routes, ScreenProps, TabRoutes } from './routes';
 import { Shell } from './Shell';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -21,7 +27,10 @@ const ownHeaders = { headerShown: false };
 const noBar = (): null => null;
 const documentTitle = { formatter: (): string => 'Gear Tracker' };
 
-function Tabs(): ReactElement {
+function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
+  useRefusalAlerts(
+    useCallback(() => navigation.navigate('Sync'), [navigation]),
+  );
   return (
     <Tab.Navigator tabBar={noBar} screenOptions={ownHeaders}>
       <Tab.Screen name="Home" component={HomeScreen} />

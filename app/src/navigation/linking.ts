@@ -11,7 +11,13 @@ import { tabs } from './tabs';
 
 const idList = (text: string): string[] => text.split(',').filter(Boolean);
 const flag = (text: string): boolean => text === 'true';
-const parse = { itemIds: idList, kitIds: idList, search: flag, forTray: flag };
+const parse = {
+  itemIds: idList,
+  kitIds: idList,
+  checkoutIds: idList,
+  search: flag,
+  forTray: flag,
+};
 
 export const screens = features.flatMap(feature => feature.screens);
 

@@ -24,6 +24,10 @@ export type TabRoutes = {
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Sync: undefined;
+  /** Condition, notes and repair flag: kept in the tray, sent with a check-in, or reported alone. */
+  Findings: { id: string; purpose: 'tray' | 'checkIn' | 'report' };
+  Extend: { checkoutIds: string[] };
+  HandOver: { itemIds: string[] };
   Item: { id: string };
   /** Without an id it adds an item. `forTray` puts the new item in the scan tray. */
   ItemForm: { id?: string; assetTag?: string; forTray?: boolean } | undefined;

@@ -48,7 +48,7 @@ export interface Custody {
     dueAt: number,
     override?: boolean,
   ): Promise<Receipt>;
-  report(itemId: string, findings: Findings): Promise<Receipt>;
+  report(items: readonly ({ itemId: string } & Findings)[]): Promise<Receipt>;
   undo(receipt: Receipt): Promise<void>;
   retry(notice: Notice, override?: boolean): Promise<void>;
   dismiss(notice: Notice): Promise<void>;
@@ -85,6 +85,7 @@ export function createCustody({
     actions: CustodyAction[],
     replacing?: Notice,
   ): Promise<Receipt> {
+    if (!actions.length) return [];
     const before = view();
     const keys = await outbox.add(actions, replacing).catch(() => {
       throw new Error(
@@ -156,13 +157,13 @@ export function createCustody({
           body: { dueAt: toIso(dueAt), override, ...whenAndWhere() },
         })),
       ),
-    report: (itemId, findings) =>
-      queue([
-        {
+    report: items =>
+      queue(
+        chunk(items, limits.itemsPerAction).map(some => ({
           kind: 'report',
-          body: { items: [{ ...findings, itemId }], ...whenAndWhere() },
-        },
-      ]),
+          body: { items: some, ...whenAndWhere() },
+        })),
+      ),
     async undo(receipt) {
       await queue(
         [...receipt].reverse().map(({ key, rollback }) => ({

@@ -17,6 +17,7 @@ export { ReplicaProvider } from './ReplicaProvider';
 export type { Save } from './save';
 export * from './selectors/custody';
 export * from './selectors/gear';
+export * from './selectors/reservations';
 export * from './selectors/team';
 export type { State } from './state';
 export { type Pages, usePages } from './usePages';

@@ -14,6 +14,8 @@ export interface Action {
   onPress: () => void;
   icon?: IconName;
   disabled?: boolean;
+  /** A fuller name, where the label alone would not say what it acts on. */
+  'aria-label'?: string;
 }
 
 interface ButtonProps extends Action {
@@ -23,7 +25,6 @@ interface ButtonProps extends Action {
   large?: boolean;
   /** Shares the width of an Inline with its neighbours. */
   grow?: boolean;
-  'aria-label'?: string;
 }
 
 export function Button({

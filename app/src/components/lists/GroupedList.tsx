@@ -13,6 +13,8 @@ export interface GroupedListProps<Item> {
   keyOf: (item: Item) => string;
   /** Rows are recycled, so they keep no state of their own. */
   renderRow: (item: Item, index: number) => ReactNode;
+  /** Rows of different build are recycled apart. */
+  typeOf?: (item: Item) => string;
   /** Neighbours with the same answer share a card. It is also the title, unless `sectionTitle` is given. */
   sectionOf?: (item: Item) => string;
   sectionTitle?: (first: Item) => string;
@@ -31,6 +33,7 @@ export function GroupedList<Item>({
   data,
   keyOf,
   renderRow,
+  typeOf,
   sectionOf,
   sectionTitle = sectionOf,
   sectionAction,
@@ -86,7 +89,9 @@ export function GroupedList<Item>({
       data={data}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      getItemType={(_, index) => (startsCard(index) ? 'first' : 'next')}
+      getItemType={(item, index) =>
+        typeOf?.(item) ?? (startsCard(index) ? 'first' : 'next')
+      }
       maintainVisibleContentPosition={keepScrollOffset}
       ListHeaderComponent={
         header ? (

@@ -12,6 +12,7 @@ import { Touchable } from '../controls/Touchable';
 export interface RowProps {
   title: string;
   titleTone?: TextTone;
+  titleVariant?: 'body' | 'headline';
   subtitle?: string | null;
   subtitleTone?: TextTone;
   value?: string | null;
@@ -75,6 +76,7 @@ export function Row(props: RowProps): ReactElement {
 function RowContent({
   title,
   titleTone,
+  titleVariant,
   subtitle,
   subtitleTone = 'secondary',
   value,
@@ -101,7 +103,9 @@ function RowContent({
       )}
       {icon ? <IconBadge name={icon} hue={hue} /> : leading}
       <View style={value ? styles.wordsBesideValue : layout.fill}>
-        <Text tone={titleTone}>{title}</Text>
+        <Text tone={titleTone} variant={titleVariant}>
+          {title}
+        </Text>
         {!!subtitle && (
           <Text variant="subhead" tone={subtitleTone}>
             {subtitle}

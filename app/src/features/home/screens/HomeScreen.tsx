@@ -1,7 +1,49 @@
 import type { ReactElement } from 'react';
 
-import { Page } from '@app/components';
+import { Button, EmptyState, Inline, Page } from '@app/components';
+import { Notices } from '@app/features/sync/components/Notices';
+import { SyncIndicator } from '@app/features/sync/components/SyncIndicator';
+import { openTab, useGo } from '@app/navigation/routes';
+import { selectItems, selectWorkspace, useCan, useSelect } from '@app/store';
+
+import { Counts } from '../components/Counts';
+import { MyGear } from '../components/MyGear';
 
 export function HomeScreen(): ReactElement {
-  return <Page root title="Home" />;
+  const go = useGo();
+  const name = useSelect(state => selectWorkspace(state)?.name);
+  const isEmpty = useSelect(state => selectItems(state).size === 0);
+  const mayAdd = useCan('gear.edit');
+  return (
+    <Page root title="Home" subtitle={name} status={<SyncIndicator />}>
+      <Notices most={2} />
+      <Inline>
+        <Button
+          large
+          grow
+          icon="qrcode-scan"
+          label="Scan"
+          onPress={() => openTab(go, 'Scan', {})}
+        />
+        <Button
+          large
+          grow
+          variant="tinted"
+          label="Quick checkout"
+          onPress={() => openTab(go, 'Scan', { search: true })}
+        />
+      </Inline>
+      <Counts />
+      <MyGear />
+      {isEmpty && mayAdd && (
+        <EmptyState
+          title="Start with your gear"
+          message="Add an item, print its label, and scan it out."
+          actions={[
+            { label: 'Add an item', onPress: () => go.navigate('ItemForm') },
+          ]}
+        />
+      )}
+    </Page>
+  );
 }
