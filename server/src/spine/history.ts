@@ -10,12 +10,11 @@ interface Stamp {
 }
 
 /** A write that drafted nothing still leaves one row, which names its request. */
-export async function appendHistory(
-  db: Db,
+export function historyRows(
   { workspaceId, rev, now, actorId }: Stamp,
   drafts: readonly HistoryDraft[],
   subject: string,
-): Promise<void> {
+): { history: Row<'history'>[]; itemHistory: Row<'itemHistory'>[] } {
   const entries: readonly HistoryDraft[] = drafts.length
     ? drafts
     : [{ action: 'edited', itemIds: [] }];
@@ -47,6 +46,14 @@ export async function appendHistory(
       lng: draft.lng ?? null,
     };
   });
-  await insertRows(db, 'history', rows);
-  await insertRows(db, 'itemHistory', itemRows);
+  return { history: rows, itemHistory: itemRows };
+}
+
+export async function appendHistory(
+  db: Db,
+  ...entry: Parameters<typeof historyRows>
+): Promise<void> {
+  const { history, itemHistory } = historyRows(...entry);
+  await insertRows(db, 'history', history);
+  await insertRows(db, 'itemHistory', itemHistory);
 }

@@ -105,7 +105,13 @@ export interface Loan
 }
 
 export const checkoutRow = (
-  { workspaceId, rev, actor }: WriteContext,
+  {
+    workspaceId,
+    rev,
+    actor,
+  }: Pick<WriteContext, 'workspaceId' | 'rev'> & {
+    actor: { memberId: string };
+  },
   loan: Loan,
 ): CheckoutRow => ({
   workspaceId,

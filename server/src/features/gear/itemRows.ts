@@ -15,10 +15,9 @@ export const blankItemRow = ({
   rev,
   now,
   workspace,
-}: Pick<
-  WriteContext,
-  'workspaceId' | 'rev' | 'now' | 'workspace'
->): Row<'items'> => ({
+}: Pick<WriteContext, 'workspaceId' | 'rev' | 'now'> & {
+  workspace: { currency: string };
+}): Row<'items'> => ({
   workspaceId,
   id: newId(),
   rev,
