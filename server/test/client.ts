@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 
 export const password = 'correct horse battery';
 export const inHours = (hours, from = Date.now()) =>
@@ -44,6 +47,18 @@ export class Client {
         `${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`,
       );
     return reply.body;
+  }
+
+  /** The same person, talking to another server process. */
+  at(url) {
+    const { email, accessToken, refreshToken, workspaceId, memberId } = this;
+    return Object.assign(new Client(url), {
+      email,
+      accessToken,
+      refreshToken,
+      workspaceId,
+      memberId,
+    });
   }
 
   get = path => this.call('GET', path);
@@ -94,6 +109,34 @@ export class Client {
       memberId: member.id,
     });
   }
+}
+
+/** Sends `text` as it is. With only a `length`, it announces a body and never sends it. */
+export async function sendRaw(
+  client,
+  method,
+  path,
+  {
+    text = '',
+    length = Buffer.byteLength(text),
+    type = 'application/json',
+  }: any,
+) {
+  const call = request(client.url + path, {
+    method,
+    agent: false,
+    headers: {
+      authorization: `Bearer ${client.accessToken}`,
+      'x-workspace-id': client.workspaceId,
+      'content-type': type,
+      'content-length': length,
+    },
+  });
+  call.write(text);
+  const [response] = await once(call, 'response');
+  const body: any = await json(response);
+  call.destroy();
+  return { status: response.statusCode, body };
 }
 
 export const newEmail = name =>

@@ -6,7 +6,6 @@ import { type Settings, StartupError } from '@server/settings';
 
 import type { Db } from './dialect';
 import { migrations } from './migrations';
-import { outageOf } from './outage';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 
@@ -30,10 +29,6 @@ async function migrate(db: Db): Promise<void> {
   if (error) throw error;
 }
 
-/** PostgreSQL's codes for a wrong user or password, an unknown database and missing rights. */
-const refusesUs = (error: unknown): boolean =>
-  /^(28\w{3}|3D000|42501)$/.test((error as { code?: string }).code ?? '');
-
 export async function openDatabase({
   databaseUrl,
   dataDir,
@@ -48,11 +43,6 @@ export async function openDatabase({
     return db;
   } catch (error) {
     await db.destroy();
-    if (!outageOf(error) && !refusesUs(error)) throw error;
-    const { message, code } = error as NodeJS.ErrnoException;
-    const where = databaseUrl ? 'at DATABASE_URL' : sqliteFile(dataDir);
-    throw new StartupError(
-      `Cannot open the database ${where}: ${message || code}.`,
-    );
+    throw error;
   }
 }

@@ -1,11 +1,17 @@
 import type { WebSocket } from '@fastify/websocket';
 import type * as z from 'zod';
 
-import { liveHelloSchema, Refusal, refuse } from '@gear-tracker/domain';
+import {
+  idSchema,
+  liveHelloSchema,
+  Refusal,
+  refuse,
+} from '@gear-tracker/domain';
 
 import { admit } from '@server/spine/admit';
 import type { Services } from '@server/spine/context';
 
+const helloSchema = liveHelloSchema.extend({ workspaceId: idSchema });
 const helloTimeout = 10_000;
 const heartbeat = 30_000;
 const changed = JSON.stringify({ changed: true });
@@ -14,9 +20,9 @@ const changed = JSON.stringify({ changed: true });
 const closeCodeFor = (error: unknown): number =>
   error instanceof Refusal ? 4000 + error.status : 1011;
 
-function readHello(message: string): z.output<typeof liveHelloSchema> {
+function readHello(message: string): z.output<typeof helloSchema> {
   try {
-    return liveHelloSchema.parse(JSON.parse(message));
+    return helloSchema.parse(JSON.parse(message));
   } catch {
     throw refuse.invalid('message', 'Send an access token and a workspace.');
   }
@@ -27,9 +33,8 @@ async function subscribe(
   socket: WebSocket,
   message: string,
 ): Promise<void> {
-  const hello = readHello(message);
-  const caller = services.vault.readAccessToken(hello.accessToken);
-  const workspaceId = hello.workspaceId.toUpperCase();
+  const { accessToken, workspaceId } = readHello(message);
+  const caller = services.vault.readAccessToken(accessToken);
   const checkAccess = (): Promise<unknown> =>
     admit(services, services.db, caller, workspaceId);
   const checkAgain = (): void =>
