@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { Inline, Page } from '@app/components';
+import { StatusBadge, UnsyncedBadge } from '@app/features/common/badges';
+import { GonePage } from '@app/features/common/GonePage';
+import { LabelSection } from '@app/features/common/LabelSection';
+import { ItemCustody } from '@app/features/custody/components/ItemCustody';
+import { LatestHistory } from '@app/features/history/components/LatestHistory';
+import { ItemKit } from '@app/features/kits/components/ItemKit';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useCan, useGear, useNow } from '@app/store';
+
+import { ItemFacts } from '../components/ItemFacts';
+
+export function ItemDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'Item'>): ReactElement {
+  const { id } = route.params;
+  const gear = useGear(id);
+  const now = useNow();
+  const mayEdit = useCan('gear.edit');
+  if (!gear) return <GonePage noun="item" />;
+  const { item } = gear;
+  return (
+    <Page
+      title={item.name}
+      actions={[
+        mayEdit && {
+          label: 'Edit',
+          onPress: () => navigation.navigate('ItemForm', { id }),
+        },
+      ]}
+      accessory={
+        <Inline wrap>
+          <StatusBadge gear={gear} now={now} />
+          {gear.unsynced && <UnsyncedBadge />}
+        </Inline>
+      }
+    >
+      <ItemCustody itemId={id} />
+      <LabelSection
+        payload={item.qrPayload}
+        caption={item.assetTag}
+        print={{ itemIds: [id] }}
+      />
+      <ItemFacts item={item} />
+      <ItemKit item={item} />
+      <LatestHistory key={id} itemId={id} />
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { Item } from '@gear-tracker/domain';
+
+import { FormPage } from '@app/components';
+import { changedFields } from '@app/features/common/changedFields';
+import { GonePage } from '@app/features/common/GonePage';
+import { submitter } from '@app/features/common/submit';
+import { useSave } from '@app/features/common/useSave';
+import { useTray } from '@app/features/scan/useTray';
+import type { ScreenProps } from '@app/navigation/routes';
+import { selectItems, selectWorkspace, useSelect } from '@app/store';
+
+import { ItemFields } from '../components/ItemFields';
+import { itemFormSchema, itemFormValues } from '../itemForm';
+
+export function ItemFormScreen(props: ScreenProps<'ItemForm'>): ReactElement {
+  const id = props.route.params?.id;
+  const item = useSelect(state => selectItems(state).get(id ?? ''));
+  return id && !item ? (
+    <GonePage noun="item" />
+  ) : (
+    <ItemForm key={id} {...props} item={item} />
+  );
+}
+
+function ItemForm({
+  item,
+  route,
+  navigation,
+}: ScreenProps<'ItemForm'> & { item?: Item }): ReactElement {
+  const { assetTag, forTray } = route.params ?? {};
+  const save = useSave();
+  const tray = useTray();
+  const currency = useSelect(state => selectWorkspace(state)?.currency);
+  const form = useForm({
+    resolver: zodResolver(itemFormSchema),
+    defaultValues: itemFormValues(item ?? { assetTag, currency }),
+  });
+  const { isDirty, dirtyFields } = form.formState;
+
+  const submit = submitter(form, async values => {
+    if (item) {
+      if (isDirty)
+        await save(
+          'PATCH',
+          `/items/${item.id}`,
+          changedFields(values, dirtyFields),
+        );
+      return navigation.goBack();
+    }
+    const { id } = await save<Item>('POST', '/items', values);
+    if (!forTray) return navigation.replace('Item', { id });
+    tray.add([{ kind: 'item', id }]);
+    navigation.goBack();
+  });
+
+  return (
+    <FormPage
+      title={item ? 'Edit item' : 'New item'}
+      dirty={isDirty}
+      onSave={submit}
+    >
+      <ItemFields control={form.control} isNew={!item} />
+    </FormPage>
+  );
+}
