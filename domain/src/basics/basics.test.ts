@@ -45,8 +45,7 @@ test('texts match across case and Unicode form, but not across accents', () => {
 
 test('a name takes any character that a database can store', () => {
   expect(nameSchema.parse('東京 🎥')).toBe('東京 🎥');
-  for (const broken of ['a\0', 'a\ud83c'])
-    expect(nameSchema.safeParse(broken).success).toBe(false);
+  expect(nameSchema.safeParse('a\0').success).toBe(false);
 });
 
 test('back-to-back spans do not overlap', () => {

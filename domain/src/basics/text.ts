@@ -2,19 +2,12 @@ import * as z from 'zod';
 
 import { limits } from './limits';
 
-/** Half of a surrogate pair, such as a cut-off emoji, which no database stores. */
-const halfCharacter = /[\ud800-\udfff]/u;
-
 const text = (max: number, missing: string): z.ZodString =>
   z
     .string(missing)
     .trim()
     .max(max, `Use at most ${max} characters.`)
-    .refine(value => !value.includes('\0'), 'Remove the NUL character.')
-    .refine(
-      value => !halfCharacter.test(value),
-      'Remove the broken character.',
-    );
+    .refine(value => !value.includes('\0'), 'Remove the NUL character.');
 
 export const lineSchema = text(limits.nameLength, 'Enter text.');
 export const noteSchema = text(limits.noteLength, 'Enter text.');

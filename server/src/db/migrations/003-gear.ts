@@ -70,6 +70,11 @@ export async function up(db: Schemaless): Promise<void> {
     where: ['returnedAt', 'is'],
   });
 
+  // Without it, a page of open checkouts reads past years of closed ones.
+  await createIndex(db, 'checkouts', ['workspaceId', 'id'], {
+    where: ['returnedAt', 'is'],
+  });
+
   await createTable(
     db,
     'holdings',

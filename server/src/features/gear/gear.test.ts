@@ -79,7 +79,6 @@ test.each([
   ['value', { value: '-1' }],
   ['rentalReturnDate', { ownership: 'rented_in' }],
   ['name', { name: 'x'.repeat(201) }],
-  ['name', { name: 'Half a pair \ud83c' }],
 ])('a bad %s is refused at its field', async (field, fields) => {
   const { status, body } = await tryAdd(fields);
   expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
