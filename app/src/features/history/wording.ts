@@ -24,6 +24,9 @@ function deed(entry: HistoryEntry, gear: string): string {
   const { actorName, holderName, previousHolderName } = entry;
   const other = (word: string, name: string | null): string =>
     name && name !== actorName ? ` ${word} ${name}` : '';
+  // "checked it out", but "checked out Sony FX6 (A1)".
+  const phrasal = (verb: string, particle: string): string =>
+    gear === 'it' ? `${verb} it ${particle}` : `${verb} ${particle} ${gear}`;
   switch (entry.action) {
     case 'added':
     case 'edited':
@@ -32,13 +35,13 @@ function deed(entry: HistoryEntry, gear: string): string {
     case 'reinstated':
       return `${entry.action} ${gear}`;
     case 'checked_out':
-      return `checked ${gear} out${other('to', holderName)}`;
+      return `${phrasal('checked', 'out')}${other('to', holderName)}`;
     case 'returned':
-      return `checked ${gear} in${other('from', holderName)}`;
+      return `${phrasal('checked', 'in')}${other('from', holderName)}`;
     case 'handed_over':
       return holderName === actorName
-        ? `took ${gear} over${other('from', previousHolderName)}`
-        : `handed ${gear} over${other('from', previousHolderName)}${other('to', holderName)}`;
+        ? `${phrasal('took', 'over')}${other('from', previousHolderName)}`
+        : `${phrasal('handed', 'over')}${other('from', previousHolderName)}${other('to', holderName)}`;
     case 'extended':
       return `changed the due time for ${gear}${other('with', holderName)}`;
     case 'undone':
@@ -47,7 +50,7 @@ function deed(entry: HistoryEntry, gear: string): string {
       return `marked ${gear} as lost${other('while with', holderName)}`;
     case 'reported':
       if (entry.alreadyBack)
-        return `checked ${gear} in when it was already back`;
+        return `${phrasal('checked', 'in')} when it was already back`;
       return entry.needsRepair
         ? `flagged ${gear} for repair`
         : `reported on ${gear}`;
@@ -84,11 +87,11 @@ export function tellEntry(
   const { at, recordedAt, dueAt, lat, lng, condition, notes } = entry;
   const late = Date.parse(recordedAt) - Date.parse(at) > lateSync;
   const lines = [
-    capitalized(formatTime(at, now)) +
-      (late ? ` · synced ${formatTime(recordedAt, now)}` : ''),
+    capitalized(formatTime(at, now)),
+    late && `Synced ${formatTime(recordedAt, now)}`,
     namesGear && entry.itemCount > 1 && itemList(entry),
     dueAt && `Due ${formatTime(dueAt, now)}`,
-    lat !== null && lng !== null && `At ${lat.toFixed(4)}, ${lng.toFixed(4)}`,
+    lat !== null && lng !== null && `At ${lat.toFixed(5)}, ${lng.toFixed(5)}`,
     condition && `Condition: ${condition}`,
     notes && `“${notes}”`,
   ];

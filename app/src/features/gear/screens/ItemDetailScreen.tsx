@@ -25,6 +25,7 @@ export function ItemDetailScreen({
   return (
     <Page
       title={item.name}
+      subtitle={item.assetTag}
       actions={[
         mayEdit && {
           label: 'Edit',

@@ -33,6 +33,7 @@ function KitDetail({ kit }: { kit: Kit }): ReactElement {
   const tray = useTray();
   const mayEdit = useCan('gear.edit');
   const pieces = useKitGear(kit);
+  const isOut = pieces.some(({ checkout }) => checkout);
   const edit = (): void => go.navigate('KitForm', { id: kit.id });
 
   function sendToTray(): void {
@@ -48,9 +49,9 @@ function KitDetail({ kit }: { kit: Kit }): ReactElement {
       header={
         pieces.length > 0 && (
           <Button
-            label={
-              pieces.some(({ checkout }) => checkout) ? 'Check in' : 'Check out'
-            }
+            large
+            label={isOut ? 'Check in' : 'Check out'}
+            tone={isOut ? 'success' : 'info'}
             onPress={sendToTray}
           />
         )
