@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 
 import { countOf, type Item, type ItemStatus } from '@gear-tracker/domain';
 
@@ -30,6 +30,16 @@ function useStatusFilter(
     [custody, wanted],
   );
 }
+
+// Memoized, so that a keystroke in the search field redraws no row that stays.
+const ListedItem = memo(function ListedItem({
+  id,
+}: {
+  id: string;
+}): ReactElement {
+  const go = useGo();
+  return <GearRow itemId={id} onPress={() => go.navigate('Item', { id })} />;
+});
 
 export function GearScreen({
   route,
@@ -71,9 +81,7 @@ export function GearScreen({
       }
       data={items}
       keyOf={item => item.id}
-      renderRow={({ id }) => (
-        <GearRow itemId={id} onPress={() => go.navigate('Item', { id })} />
-      )}
+      renderRow={item => <ListedItem id={item.id} />}
       empty={
         hasGear ? (
           <NoGearFound onShowAll={showAll} />
