@@ -1,8 +1,8 @@
-import { expect, test } from './support/test';
+import { expect, newWorkspace, test } from './support/test';
 
 test('the root address opens the app', async ({ device, server }) => {
-  const { page } = await device(null, { path: '/' });
+  const { page } = await device(await newWorkspace(server.url), { path: '/' });
 
   expect(page.url()).toContain(`${server.url}/app/`);
-  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Who has what' })).toBeVisible();
 });

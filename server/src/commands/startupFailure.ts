@@ -1,6 +1,10 @@
+import { outageOf } from '@server/db/outage';
 import { type Settings, StartupError } from '@server/settings';
 
 type SystemError = NodeJS.ErrnoException;
+
+/** PostgreSQL's codes for a wrong user or password, an unknown database and missing rights. */
+const refusedCodes = /^(28\w{3}|3D000|42501)$/;
 
 function describeListening(
   { code }: SystemError,
@@ -21,6 +25,11 @@ function describe(error: SystemError, settings: Settings): string | undefined {
 
   if (error.path?.startsWith(settings.dataDir) || code?.startsWith('SQLITE_'))
     return `The data in ${settings.dataDir} cannot be opened (${message}). Check DATA_DIR.`;
+
+  // The address is left out of the message, since it may hold a password.
+  const isShutOut = outageOf(error) || refusedCodes.test(code ?? '');
+  if (settings.databaseUrl && isShutOut)
+    return `The PostgreSQL database cannot be opened (${message || code}). Check that it is running, and check DATABASE_URL.`;
   return undefined;
 }
 
