@@ -113,7 +113,7 @@ function usableCursor(context: ReadContext, text: string): Cursor | null {
 export async function pull(
   context: ReadContext,
   cursorText: string,
-  rowsPerPage = 2000,
+  rowsPerPage = 1000,
 ): Promise<SyncPage> {
   const { revision } = context.workspace;
   const known = usableCursor(context, cursorText);
