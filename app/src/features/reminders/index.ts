@@ -1,0 +1,2 @@
+export { ReminderOffer } from './ReminderOffer';
+export { useDeviceReminders } from './useDeviceReminders';
