@@ -5,7 +5,7 @@ import {
   type Store,
 } from '@reduxjs/toolkit';
 
-import type { Me, Membership, SignedIn } from '@gear-tracker/domain';
+import type { Me, Member, Membership, SignedIn } from '@gear-tracker/domain';
 
 import { openCache } from '@app/platform/cache';
 import type { Cache } from '@app/platform/contracts';
@@ -13,8 +13,14 @@ import { host } from '@app/platform/host';
 import { position } from '@app/platform/position';
 import { secrets } from '@app/platform/secrets';
 
-import { type ApiClient, type Call, createApiClient } from '../api/client';
+import {
+  type ApiClient,
+  type Call,
+  createApiClient,
+  Unreachable,
+} from '../api/client';
 import { eraseReplica, openReplica, type Replica } from '../replica';
+import type { InviteLink } from './addresses';
 
 /** Stored on the device, so that the app opens signed in without a network. */
 export interface AccountState {
@@ -27,6 +33,8 @@ export interface AccountState {
   notice: string | null;
   /** False after signing out, since a browser that was offline then still has its cookie. */
   mayResume: boolean;
+  /** Opened, and not yet accepted or declined. It is a secret, so it is not stored. */
+  invite: InviteLink | null;
 }
 
 const storageKey = 'account';
@@ -41,6 +49,7 @@ const slice = createSlice({
     lastEmail: '',
     notice: null,
     mayResume: true,
+    invite: null,
   } as AccountState,
   reducers: {
     changed: (state, { payload }: PayloadAction<Partial<AccountState>>) =>
@@ -97,8 +106,16 @@ export class Account {
     return this.store.getState();
   }
 
+  /** True while a workspace's records are open. */
+  get isInWorkspace(): boolean {
+    return !!this.replica && !!membershipOf(this.state);
+  }
+
   get api(): ApiClient {
-    const serverUrl = this.state.serverUrl ?? '';
+    return this.clientFor(this.state.serverUrl ?? '');
+  }
+
+  private clientFor(serverUrl: string): ApiClient {
     if (this.client?.serverUrl !== serverUrl) {
       this.client = createApiClient({
         serverUrl,
@@ -120,21 +137,39 @@ export class Account {
   async change(change: Partial<AccountState>): Promise<void> {
     this.store.dispatch(slice.actions.changed(change));
     await this.device.write({
-      put: { [storageKey]: JSON.stringify(this.state) },
+      put: { [storageKey]: JSON.stringify({ ...this.state, invite: null }) },
     });
   }
 
   /** Makes a call that answers with a session, such as sign-in or sign-up. Phones name the server. */
   async signIn(
     call: Call,
-    serverUrl: string | null = this.state.serverUrl,
+    serverUrl: string = this.api.serverUrl,
+    invite: InviteLink | null = this.state.invite,
   ): Promise<void> {
-    await this.change({ serverUrl });
-    await this.api.adopt(
-      await this.api.callOpen<SignedIn>({ method: 'POST', ...call }),
-    );
+    const api = this.clientFor(serverUrl);
+    const session = await api.callOpen<SignedIn>({ method: 'POST', ...call });
+    if (!session.accessToken) throw new Unreachable();
+    await api.adopt(session);
+    // Only now, so that one server's tokens are never stored beside another's address.
+    await this.change({ serverUrl, invite, notice: null, mayResume: true });
     await this.reloadMe();
-    await this.change({ notice: null, mayResume: true });
+  }
+
+  /** Accepts an invite at the present server, and opens its workspace. */
+  async join(token: string): Promise<void> {
+    const { workspaceId } = await this.api.call<Member>({
+      method: 'POST',
+      url: '/invites/accept',
+      body: { token },
+    });
+    await this.enter(workspaceId);
+  }
+
+  /** Opens a workspace that was just created or joined. */
+  async enter(workspaceId: string): Promise<void> {
+    await this.reloadMe(workspaceId);
+    await this.change({ notice: null });
   }
 
   /** Learns the user's workspaces again, and opens `workspaceId`, the present one or the first. */

@@ -105,6 +105,7 @@ export function createApiClient({
   });
   let token: string | undefined;
   let refreshing: Promise<SignedIn> | undefined;
+  let signOuts = 0;
 
   async function callOpen<T>(call: Call): Promise<T> {
     const { body, ...config } = call;
@@ -124,6 +125,7 @@ export function createApiClient({
   }
 
   async function renew(): Promise<SignedIn> {
+    const signOutsBefore = signOuts;
     try {
       const body = { refreshToken: (await secrets.load())?.refreshToken };
       const session = await callOpen<SignedIn>({
@@ -131,7 +133,9 @@ export function createApiClient({
         url: '/auth/refresh',
         body,
       });
-      if (!session.accessToken) throw new Unreachable();
+      // A reply that arrives after signing out must not bring the session back.
+      if (!session.accessToken || signOuts !== signOutsBefore)
+        throw new Unreachable();
       // Another tab may have signed in as someone else, and our queue must not go out in their name.
       if ((userId() ?? session.user.id) !== session.user.id) {
         throw new Refusal(401, {
@@ -179,6 +183,7 @@ export function createApiClient({
       }
     },
     async signOut() {
+      signOuts++;
       const body = { refreshToken: (await secrets.load())?.refreshToken };
       token = undefined;
       await secrets.clear();

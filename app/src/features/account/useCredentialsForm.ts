@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+
+import {
+  nameSchema,
+  refuse,
+  signInSchema,
+  signUpSchema,
+} from '@gear-tracker/domain';
+
+import { submitter } from '@app/features/common/submit';
+import { host } from '@app/platform/host';
+import { type Account, useAccount } from '@app/store';
+import { readInviteLink, readServerUrl } from '@app/store/account/addresses';
+import { isOurServer } from '@app/store/api/isOurServer';
+
+import { type Submission, useSubmission } from './useSubmission';
+
+export type Mode = 'signIn' | 'signUp';
+
+const server = z
+  .string()
+  .refine(
+    text => readInviteLink(text)?.serverUrl ?? readServerUrl(text),
+    'Enter your server’s address, such as gear.example.com.',
+  );
+
+// One shape for both modes, so that switching keeps what was typed.
+const schemas = {
+  signIn: signInSchema.extend({ server, displayName: z.string() }),
+  signUp: signUpSchema.extend({ server, displayName: nameSchema }),
+};
+type Credentials = z.output<typeof schemas.signIn>;
+
+async function enter(
+  account: Account,
+  mode: Mode,
+  { server: typed, displayName, ...credentials }: Credentials,
+): Promise<void> {
+  const pasted = readInviteLink(typed);
+  const serverUrl =
+    host.fixedServerUrl ?? pasted?.serverUrl ?? readServerUrl(typed) ?? '';
+  if (serverUrl !== account.state.serverUrl && !(await isOurServer(serverUrl)))
+    throw refuse.invalid(
+      'server',
+      `No Gear Tracker server answered at ${serverUrl}. Check the address and your connection.`,
+    );
+  const invite = pasted ?? account.state.invite;
+  await account.signIn(
+    mode === 'signUp'
+      ? { url: '/auth/signup', body: { ...credentials, displayName } }
+      : { url: '/auth/login', body: credentials },
+    serverUrl,
+    invite && { ...invite, agreed: true },
+  );
+}
+
+export function useCredentialsForm(
+  mode: Mode,
+): Submission & { form: UseFormReturn<Credentials> } {
+  const account = useAccount();
+  const { invite, serverUrl, lastEmail } = account.state;
+  const form = useForm<Credentials>({
+    resolver: zodResolver(schemas[mode]),
+    defaultValues: {
+      server: serverUrl ?? '',
+      displayName: '',
+      email: lastEmail,
+      password: '',
+    },
+  });
+  useEffect(() => {
+    if (invite?.serverUrl) form.setValue('server', invite.serverUrl);
+  }, [form, invite]);
+  return {
+    form,
+    ...useSubmission(submitter(form, values => enter(account, mode, values))),
+  };
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import type { Member } from '@gear-tracker/domain';
+
+import { Avatar, Badge, Row } from '@app/components';
+import { useGo } from '@app/navigation/routes';
+import { useSelect } from '@app/store';
+
+const badges = {
+  active: { label: 'Active', tone: 'success' },
+  invited: { label: 'Invited', tone: 'warning' },
+  revoked: { label: 'Revoked', tone: 'neutral' },
+} as const;
+
+export function MemberRow({ member }: { member: Member }): ReactElement {
+  const go = useGo();
+  const role = useSelect(state => state.records.roles.get(member.roleId ?? ''));
+  const isMe = useSelect(state => state.identity.memberId === member.id);
+  return (
+    <Row
+      title={isMe ? `${member.displayName} (you)` : member.displayName}
+      subtitle={[role?.name, member.email].filter(Boolean).join(' · ')}
+      leading={<Avatar name={member.displayName} />}
+      trailing={<Badge {...badges[member.status]} />}
+      onPress={() => go.navigate('MemberHistory', { id: member.id })}
+    />
+  );
+}
