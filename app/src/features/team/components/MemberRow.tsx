@@ -19,7 +19,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
   return (
     <Row
       title={isMe ? `${member.displayName} (you)` : member.displayName}
-      subtitle={[role?.name, member.email].filter(Boolean).join(' · ')}
+      subtitle={role?.name}
       leading={<Avatar name={member.displayName} />}
       trailing={<Badge {...badges[member.status]} />}
       onPress={() => go.navigate('MemberHistory', { id: member.id })}
