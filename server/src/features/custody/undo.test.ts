@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { newId, remainderKey } from '@gear-tracker/domain';
+
 import {
   a1,
   a2,
@@ -40,6 +42,26 @@ test('undoing a refused action does nothing', async () => {
   await alex.checkOut([a1]);
   const { undo } = await takeOut(sam, [a1]);
   expect((await undo()).body).toEqual({ undone: false });
+  expect(await holderOf(a1)).toBe(alex.memberId);
+});
+
+test('undoing a refused action covers the rest of it, however often that was sent again', async () => {
+  await alex.checkOut([a1]);
+  const send = (items, key) =>
+    sam.send(
+      'POST',
+      '/checkouts',
+      { itemIds: idsOf(items), dueAt: inHours(24) },
+      { 'idempotency-key': key },
+    );
+  const key = newId(20);
+  expect((await send([a1, a2], key)).status).toBe(409);
+  expect((await send([a1, a2], remainderKey(key))).status).toBe(409);
+  expect((await send([a2], remainderKey(remainderKey(key)))).status).toBe(201);
+
+  expect(await sam.post('/undo', { key })).toEqual({ undone: true });
+  expect(await sam.post('/undo', { key })).toEqual({ undone: false });
+  expect(await actionsOf(a2)).toEqual(['undone', 'checked_out', 'added']);
   expect(await holderOf(a1)).toBe(alex.memberId);
 });
 

@@ -2,11 +2,12 @@ import {
   actionTime,
   type HistoryAction,
   refuse,
+  remainderKey,
   type Undo,
   unique,
 } from '@gear-tracker/domain';
 
-import { fromJson, isIn } from '@server/db';
+import { fromJson, isIn, type Row } from '@server/db';
 import { updateRows } from '@server/spine/collection';
 import type { WriteContext } from '@server/spine/context';
 import { findRequest } from '@server/spine/write';
@@ -54,17 +55,30 @@ async function happenedSince(
   return rows.map(({ itemId }) => itemId);
 }
 
-/** Reverses one of the caller's own actions. If it was refused, never arrived or is undone already, nothing happens. */
-export async function undo(
+/** A device sends the rest of a refused action again under a derived key, perhaps several times over. */
+async function findAccepted(
   context: WriteContext,
-  { key, lat, lng, ...input }: Undo,
-): Promise<{ undone: boolean }> {
+  key: string,
+): Promise<Pick<Row<'requests'>, 'key' | 'rev' | 'undo'> | undefined> {
   const { db, workspaceId, actor } = context;
   const [request] = await findRequest(db, {
     workspaceId,
     memberId: actor.memberId,
     key,
   });
+  if (!request) return undefined;
+  return request.status < 400
+    ? { ...request, key }
+    : findAccepted(context, remainderKey(key));
+}
+
+/** Reverses one of the caller's own actions, or the part that went through. If it was refused, never arrived or is undone already, nothing happens. */
+export async function undo(
+  context: WriteContext,
+  { key, lat, lng, ...input }: Undo,
+): Promise<{ undone: boolean }> {
+  const { db, workspaceId, actor } = context;
+  const request = await findAccepted(context, key);
   if (!request?.undo) return { undone: false };
   const {
     action,
@@ -161,7 +175,7 @@ export async function undo(
     .set({ undo: null })
     .where('workspaceId', '=', workspaceId)
     .where('memberId', '=', actor.memberId)
-    .where('key', '=', key)
+    .where('key', '=', request.key)
     .execute();
   return { undone: true };
 }
