@@ -1,5 +1,7 @@
-import { type Dialect, PostgresDialect } from 'kysely';
+import { type Dialect, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+
+import { createWatchdog } from './watchdog';
 
 /** Gives up on a server that has gone without a word, as when its host loses power. */
 export const connectionOptions = (
@@ -22,5 +24,14 @@ export function postgresDialect(connectionString: string): Dialect {
   // A dropped connection fails its own query. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+
+  const watch = createWatchdog(connectionOptions(connectionString));
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+      watch(client, client.query({ text, values }));
+    // Kysely's type also has a form for cursors, which we do not use.
+    return { query, release: client.release } as unknown as PostgresPoolClient;
+  }
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }
