@@ -132,6 +132,8 @@ export async function pull(
   };
   if (!known) page.total = await countItems(context);
 
+  // The plus keeps the database off the revision index, so that a scope is found by its ids.
+  const rev = context.scope ? sql<number>`+rev` : sql<number>`rev`;
   let room = rowsPerPage;
   const resumeAt = round ? tables.indexOf(round.table as Table) : 0;
   for (const table of since < upTo ? await tablesToSend(context, since) : []) {
@@ -139,11 +141,11 @@ export async function pull(
     const after: Round | undefined = round?.table === table ? round : undefined;
     const rows = await addRows(context, page, table, since === 0, query =>
       (after
-        ? query.where(sql<boolean>`(rev, id) > (${after.rev}, ${after.id})`)
-        : query.where('rev', '>', since)
+        ? query.where(sql<boolean>`(${rev}, id) > (${after.rev}, ${after.id})`)
+        : query.where(rev, '>', since)
       )
-        .where('rev', '<=', upTo)
-        .orderBy('rev')
+        .where(rev, '<=', upTo)
+        .orderBy(rev)
         .orderBy('id')
         .limit(room),
     );
