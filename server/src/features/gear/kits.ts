@@ -1,10 +1,14 @@
 import {
   itemTitle,
   type Kit,
+  type KitChange,
+  kitContentsChange,
+  limits,
   listSome,
   newId,
   type NewKit,
   refuse,
+  tooManyItems,
 } from '@gear-tracker/domain';
 
 import { insertRows } from '@server/db';
@@ -19,7 +23,7 @@ import { seesItem, type WriteContext } from '@server/spine/context';
 
 import { items, kitContents, kits } from './collections';
 
-async function fillKit(
+async function putIn(
   context: WriteContext,
   kitId: string,
   itemIds: readonly string[],
@@ -37,21 +41,39 @@ async function fillKit(
       },
     );
   }
-  const before = (await kitContents(context, [kitId])).get(kitId) ?? [];
-  const kept = new Set(itemIds);
-  // Pieces that the caller cannot see are not theirs to take out.
-  await updateRows(
-    context,
-    'items',
-    before.filter(id => !kept.has(id) && seesItem(context, id)),
-    { kitId: null },
-  );
   await updateRows(
     context,
     'items',
     chosen.filter(item => item.kitId === null).map(({ id }) => id),
     { kitId },
   );
+}
+
+const contentsOf = async (
+  context: WriteContext,
+  kitId: string,
+): Promise<string[]> => (await kitContents(context, [kitId])).get(kitId) ?? [];
+
+async function changeContents(
+  context: WriteContext,
+  kitId: string,
+  change: KitChange,
+): Promise<void> {
+  const before = await contentsOf(context, kitId);
+  const { addItemIds = [], removeItemIds = [] } = change.itemIds
+    ? kitContentsChange(before, change.itemIds)
+    : change;
+  const unwanted = new Set(removeItemIds);
+  // Pieces that the caller cannot see are not theirs to take out.
+  const leaving = before.filter(
+    id => unwanted.has(id) && seesItem(context, id),
+  );
+  const size = new Set([...before, ...addItemIds]).size - leaving.length;
+  // A kit must fit in one checkout.
+  if (size > limits.itemsPerAction)
+    throw refuse.invalid('itemIds', tooManyItems);
+  await updateRows(context, 'items', leaving, { kitId: null });
+  await putIn(context, kitId, addItemIds);
 }
 
 export async function addKit(
@@ -65,17 +87,18 @@ export async function addKit(
     name,
   };
   await insertRows(context.db, 'kits', [row]);
-  await fillKit(context, row.id, itemIds);
+  await putIn(context, row.id, itemIds);
   return presentRow(context, kits, row);
 }
 
 export async function changeKit(
   context: WriteContext,
   id: string,
-  { name, itemIds }: Partial<NewKit>,
+  change: KitChange,
 ): Promise<Kit> {
   const row = await findRow(context, kits, id);
-  if (itemIds) await fillKit(context, id, itemIds);
+  const { name } = change;
+  await changeContents(context, id, change);
   await updateRows(context, 'kits', [id], { name });
   return presentRow(context, kits, { ...row, name: name ?? row.name });
 }
@@ -86,11 +109,8 @@ export async function deleteKit(
   id: string,
 ): Promise<void> {
   await findRow(context, kits, id);
-  await updateRows(
-    context,
-    'items',
-    (await kitContents(context, [id])).get(id) ?? [],
-    { kitId: null },
-  );
+  await updateRows(context, 'items', await contentsOf(context, id), {
+    kitId: null,
+  });
   await deleteRows(context, 'kits', [id]);
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import {
   itemChangeSchema,
   itemWithStatusSchema,
+  kitChangeSchema,
   kitSchema,
   lineSchema,
   newItemSchema,
@@ -86,9 +87,9 @@ export function gearRoutes(api: Api): void {
   api.write({
     method: 'PATCH',
     url: '/kits/:id',
-    summary: 'Rename a kit or set its items',
+    summary: 'Rename a kit, or add, remove or set its items',
     permission: 'gear.edit',
-    body: newKitSchema.partial(),
+    body: kitChangeSchema,
     reply: kitSchema,
     handle: (context, { id, body }) => changeKit(context, id, body),
   });

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { countOf, type Item, type Kit, unique } from '@gear-tracker/domain';
+import { countOf, type Item, type Kit } from '@gear-tracker/domain';
 
 import { ActionRow, PickerModal, Section } from '@app/components';
 import { useAttempt } from '@app/features/common/useAttempt';
 import { useSave } from '@app/features/common/useSave';
-import { selectKits, useCan, useReplica, useSelect } from '@app/store';
+import { selectKits, useCan, useSelect } from '@app/store';
 
 import { KitRow } from './KitRow';
 
@@ -22,20 +22,13 @@ export function ItemKit({ item }: { item: Item }): ReactElement | null {
 }
 
 function AddToKit({ itemId }: { itemId: string }): ReactElement {
-  const { store, sync } = useReplica();
   const kits = useSelect(selectKits);
   const save = useSave();
   const attempt = useAttempt();
   const [open, setOpen] = useState(false);
 
   async function addTo(kitId: string): Promise<void> {
-    // The request sets the kit's whole contents, so it must start from the latest.
-    const failure = await sync();
-    if (failure) throw failure;
-    const before = store.getState().records.kits.get(kitId)?.itemIds ?? [];
-    await save('PATCH', `/kits/${kitId}`, {
-      itemIds: unique([...before, itemId]),
-    });
+    await save('PATCH', `/kits/${kitId}`, { addItemIds: [itemId] });
   }
 
   return (

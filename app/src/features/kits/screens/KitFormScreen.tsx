@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import {
   type Item,
   type Kit,
+  kitContentsChange,
   type NewKit,
   newKitSchema,
 } from '@gear-tracker/domain';
 
 import { FormPage, FormText, Section } from '@app/components';
-import { changedFields } from '@app/features/common/changedFields';
 import { GearPicker } from '@app/features/common/GearPicker';
 import { GonePage } from '@app/features/common/GonePage';
 import { submitter } from '@app/features/common/submit';
@@ -28,9 +28,11 @@ function KitForm({ kit }: { kit?: Kit }): ReactElement {
   const go = useGo();
   const save = useSave();
   const kits = useSelect(state => state.records.kits);
+  // The kit may change while the form is open. Only what was changed here is sent.
+  const [itemIdsAtStart] = useState(kit?.itemIds ?? []);
   const form = useForm<NewKit>({
     resolver: zodResolver(newKitSchema),
-    defaultValues: { name: kit?.name ?? '', itemIds: kit?.itemIds ?? [] },
+    defaultValues: { name: kit?.name ?? '', itemIds: itemIdsAtStart },
   });
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
@@ -42,11 +44,10 @@ function KitForm({ kit }: { kit?: Kit }): ReactElement {
       return go.replace('Kit', { id });
     }
     if (isDirty)
-      await save(
-        'PATCH',
-        `/kits/${kit.id}`,
-        changedFields(values, dirtyFields),
-      );
+      await save('PATCH', `/kits/${kit.id}`, {
+        name: dirtyFields.name ? values.name : undefined,
+        ...kitContentsChange(itemIdsAtStart, values.itemIds ?? []),
+      });
     go.goBack();
   });
 
