@@ -1,20 +1,5 @@
-import {
-  createContext,
-  memo,
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  type PanGesture,
-} from 'react-native-gesture-handler';
 
 import { space, type Tone, useTheme } from '@app/theme';
 
@@ -22,6 +7,7 @@ import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import type { Action } from '../controls/Button';
 import { SwipingContext } from '../controls/Touchable';
+import { SwipeGesture } from './SwipeRowGesture';
 
 export interface SwipeRowProps {
   /** A shortcut: offer the same action somewhere that needs no gesture. */
@@ -34,41 +20,35 @@ const triggerDistance = 96;
 /** A swipe to the left runs the action. The row never stays open, so it is safe to recycle. */
 export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
   const { colors, tones } = useTheme();
-  const [offset] = useState(() => new Animated.Value(0));
-  const [dragging, setDragging] = useState(false);
-  const enabled = !!action && !action.disabled;
-  const latest = useRef(action);
-  useLayoutEffect(() => {
-    latest.current = action;
-  });
+  // State, since an Animated.View in every row would slow the scrolling. Null at rest.
+  const [offset, setOffset] = useState<number | null>(null);
+  const dragging = offset !== null;
+  // Taken at the start, in case the list changes under the finger.
+  const grabbed = useRef(action);
 
-  const pan = useMemo(() => {
-    // Taken at the start, in case the list changes under the finger.
-    let grabbed: Action | undefined;
-    return Gesture.Pan()
-      .enabled(enabled)
-      .runOnJS(true)
-      .activeOffsetX(-16)
-      .failOffsetY([-12, 12])
-      .onStart(() => {
-        grabbed = latest.current;
-        setDragging(true);
-      })
-      .onUpdate(({ translationX }) =>
-        offset.setValue(Math.min(0, translationX)),
-      )
-      .onEnd(({ translationX }, completed) => {
-        if (completed && translationX < -triggerDistance) grabbed?.onPress();
-        Animated.timing(offset, {
-          toValue: 0,
-          duration: 150,
-          useNativeDriver: false,
-        }).start(() => setDragging(false));
-      });
-  }, [enabled, offset]);
+  function grab(): void {
+    grabbed.current = action;
+    setOffset(0);
+  }
 
-  const content = (
-    <>
+  function release(distance: number): void {
+    if (distance < -triggerDistance) grabbed.current?.onPress();
+    const slide = new Animated.Value(offset ?? 0);
+    slide.addListener(({ value }) => setOffset(value));
+    Animated.timing(slide, {
+      toValue: 0,
+      duration: 150,
+      useNativeDriver: false,
+    }).start(() => setOffset(null));
+  }
+
+  return (
+    <SwipeGesture
+      enabled={!!action && !action.disabled}
+      onStart={grab}
+      onMove={distance => setOffset(Math.min(0, distance))}
+      onEnd={release}
+    >
       {dragging && action && (
         <View
           aria-hidden
@@ -84,48 +64,19 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
           </Text>
         </View>
       )}
-      <Animated.View
+      <View
         style={
-          dragging && [
-            {
-              backgroundColor: colors.card,
-              transform: [{ translateX: offset }],
-            },
-          ]
+          dragging && {
+            backgroundColor: colors.card,
+            transform: [{ translateX: offset }],
+          }
         }
       >
         <SwipingContext value={dragging}>{children}</SwipingContext>
-      </Animated.View>
-    </>
-  );
-  return (
-    <Content value={content}>
-      <Detector pan={pan} />
-    </Content>
-  );
-}
-
-// A detector sets its handlers again on each render. Passing the row around it keeps
-// that work out of scrolling.
-const Content = createContext<ReactNode>(null);
-
-function ContentSlot(): ReactNode {
-  return useContext(Content);
-}
-
-const Detector = memo(function Detector({
-  pan,
-}: {
-  pan: PanGesture;
-}): ReactElement {
-  return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false}>
-        <ContentSlot />
       </View>
-    </GestureDetector>
+    </SwipeGesture>
   );
-});
+}
 
 const styles = StyleSheet.create({
   behind: {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Spinner } from '../feedback/Progress';
 import type { QrCodeProps } from './QrCode';
 import type { SheetProps } from './Sheet';
-import type { SwipeRowProps } from './SwipeRow';
 
 const LazyQrCode = lazy(async () => ({
   default: (await import('./QrCode')).QrCode,
@@ -12,13 +11,8 @@ const LazyQrCode = lazy(async () => ({
 const LazySheet = lazy(async () => ({
   default: (await import('./Sheet')).Sheet,
 }));
-const LazySwipeRow = lazy(() =>
-  import('./SwipeRow').then(
-    module => ({ default: module.SwipeRow }),
-    // The swipe is only a shortcut, so rows still show if the signal drops first.
-    () => ({ default: ({ children }: SwipeRowProps) => <>{children}</> }),
-  ),
-);
+
+export { SwipeRow } from './SwipeRow';
 
 /** Gestures need no root view in a browser. */
 export const GestureRoot = View;
@@ -33,12 +27,4 @@ export function QrCode(props: QrCodeProps): ReactElement {
 
 export function Sheet(props: SheetProps): ReactElement {
   return <Suspense>{props.visible && <LazySheet {...props} />}</Suspense>;
-}
-
-export function SwipeRow(props: SwipeRowProps): ReactElement {
-  return (
-    <Suspense fallback={props.children}>
-      <LazySwipeRow {...props} />
-    </Suspense>
-  );
 }

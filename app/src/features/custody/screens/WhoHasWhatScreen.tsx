@@ -9,6 +9,7 @@ import {
   ListPage,
   Segmented,
 } from '@app/components';
+import { restingWhenHidden } from '@app/features/common/restingWhenHidden';
 import { Notices } from '@app/features/sync/components/Notices';
 import { SyncIndicator } from '@app/features/sync/components/SyncIndicator';
 import { openTab, type TabProps, useGo } from '@app/navigation/routes';
@@ -90,7 +91,7 @@ function SelectionActions({
   );
 }
 
-export function WhoHasWhatScreen({
+function WhoHasWhatTab({
   route,
   navigation,
 }: TabProps<'WhoHasWhat'>): ReactElement {
@@ -201,3 +202,5 @@ export function WhoHasWhatScreen({
     />
   );
 }
+
+export const WhoHasWhatScreen = restingWhenHidden<'WhoHasWhat'>(WhoHasWhatTab);

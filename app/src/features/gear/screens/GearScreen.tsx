@@ -4,6 +4,7 @@ import { countOf, type Item, type ItemStatus } from '@gear-tracker/domain';
 
 import { ListPage } from '@app/components';
 import { GearRow } from '@app/features/common/GearRow';
+import { restingWhenHidden } from '@app/features/common/restingWhenHidden';
 import { useItemSearch } from '@app/features/common/useItemSearch';
 import { type TabProps, useGo } from '@app/navigation/routes';
 import {
@@ -41,10 +42,7 @@ const ListedItem = memo(function ListedItem({
   return <GearRow itemId={id} onPress={() => go.navigate('Item', { id })} />;
 });
 
-export function GearScreen({
-  route,
-  navigation,
-}: TabProps<'Gear'>): ReactElement {
+function GearTab({ route, navigation }: TabProps<'Gear'>): ReactElement {
   const go = useGo();
   const mayEdit = useCan('gear.edit');
   const hasGear = useSelect(state => selectItems(state).size > 0);
@@ -92,3 +90,5 @@ export function GearScreen({
     />
   );
 }
+
+export const GearScreen = restingWhenHidden<'Gear'>(GearTab);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState, Inline, Page } from '@app/components';
+import { restingWhenHidden } from '@app/features/common/restingWhenHidden';
 import { Notices } from '@app/features/sync/components/Notices';
 import { SyncIndicator } from '@app/features/sync/components/SyncIndicator';
 import { openTab, useGo } from '@app/navigation/routes';
@@ -9,7 +10,7 @@ import { selectItems, selectWorkspace, useCan, useSelect } from '@app/store';
 import { Counts } from '../components/Counts';
 import { MyGear } from '../components/MyGear';
 
-export function HomeScreen(): ReactElement {
+function HomeTab(): ReactElement {
   const go = useGo();
   const name = useSelect(state => selectWorkspace(state)?.name);
   const isEmpty = useSelect(state => selectItems(state).size === 0);
@@ -47,3 +48,5 @@ export function HomeScreen(): ReactElement {
     </Page>
   );
 }
+
+export const HomeScreen = restingWhenHidden<'Home'>(HomeTab);
