@@ -17,7 +17,7 @@ import {
   syncChanged,
   type WorkspaceStore,
 } from './state';
-import { listenLive } from './sync/live';
+import { listenLive, type Live } from './sync/live';
 import { createLoop } from './sync/loop';
 import { isRemoval, loadSyncState, Synchronizer } from './sync/Synchronizer';
 
@@ -89,6 +89,7 @@ export async function openReplica({
   const channel = `outbox:${memberId}`;
   const outbox = new Outbox(store, cache, () => host.tellOtherTabs(channel));
   let closed = false;
+  let live: Live | undefined;
 
   async function call<T>(request: Call): Promise<T> {
     const reply = await api.call<T>({
@@ -111,6 +112,8 @@ export async function openReplica({
   const loop = createLoop(
     () => synchronizer.exchange(),
     error => {
+      // Signal can come back without the device ever having called itself offline.
+      if (!error && store.getState().sync.problem) live?.wake();
       store.dispatch(syncChanged({ problem: error?.message ?? null }));
       if (isRemoval(error)) onRemoved();
     },
@@ -139,9 +142,9 @@ export async function openReplica({
       send: loop.run,
     }),
     goLive() {
-      const live = listenLive(api, workspaceId, loop.run);
+      live = listenLive(api, workspaceId, loop.run);
       const wake = (): void => {
-        live.wake();
+        live?.wake();
         void loop.run();
       };
       // Going offline syncs too: the attempt is what tells a dead network from a LAN without internet.

@@ -2,7 +2,7 @@ import type { ApiClient } from '../api/client';
 import { retryDelay } from './backoff';
 
 export interface Live {
-  /** Connects now if it is waiting to. */
+  /** Connects afresh, since a socket that outlived its network looks open and stays silent. */
   wake(): void;
   stop(): void;
 }
@@ -35,8 +35,8 @@ export function listenLive(
       onNudge();
     };
     opened.onclose = ({ code }) => {
+      if (stopped || socket !== opened) return;
       socket = undefined;
-      if (stopped) return;
       // A refusal: the sync that follows renews the token, or learns that access has ended.
       if (code >= 4000) onNudge();
       timer = setTimeout(connect, retryDelay((failures += 1)));
@@ -45,7 +45,13 @@ export function listenLive(
 
   connect();
   return {
-    wake: connect,
+    wake() {
+      const doubted = socket;
+      if (doubted?.readyState === WebSocket.CONNECTING) return;
+      socket = undefined;
+      doubted?.close();
+      connect();
+    },
     stop() {
       stopped = true;
       clearTimeout(timer);
