@@ -1,6 +1,7 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 
 import { type Db, isPostgres } from './dialect';
+import { keepParsed } from './postgres';
 
 class Slot {
   constructor(readonly name: string) {}
@@ -19,8 +20,10 @@ export function prepared<Args extends object, Result>(
   return async (db, args) => {
     const dialect = isPostgres(db);
     let query = compiled.get(dialect);
-    if (!query)
+    if (!query) {
       compiled.set(dialect, (query = build(db, slots as Args).compile()));
+      if (dialect) keepParsed(query.sql);
+    }
     const parameters = query.parameters.map(value =>
       value instanceof Slot ? args[value.name as keyof Args] : value,
     );

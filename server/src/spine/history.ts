@@ -1,4 +1,10 @@
-import { type Db, insertRows, type Row, toJson } from '@server/db';
+import {
+  type Batch,
+  type Db,
+  insertBatches,
+  type Row,
+  toJson,
+} from '@server/db';
 
 import type { HistoryDraft } from './context';
 
@@ -49,11 +55,17 @@ export function historyRows(
   return { history: rows, itemHistory: itemRows };
 }
 
-export async function appendHistory(
+export function historyBatches(
+  ...entry: Parameters<typeof historyRows>
+): Batch[] {
+  const { history, itemHistory } = historyRows(...entry);
+  return [
+    ['history', history],
+    ['itemHistory', itemHistory],
+  ];
+}
+
+export const appendHistory = (
   db: Db,
   ...entry: Parameters<typeof historyRows>
-): Promise<void> {
-  const { history, itemHistory } = historyRows(...entry);
-  await insertRows(db, 'history', history);
-  await insertRows(db, 'itemHistory', itemHistory);
-}
+): Promise<void> => insertBatches(db, historyBatches(...entry));

@@ -2,11 +2,17 @@ import { sql } from 'kysely';
 
 import { Refusal, refuse } from '@gear-tracker/domain';
 
-import { type Db, insertRows, prepared, type Row } from '@server/db';
+import {
+  type Db,
+  insertBatches,
+  insertRows,
+  prepared,
+  type Row,
+} from '@server/db';
 
 import { admit, demand, type Requirement } from './admit';
 import type { Services, WriteContext } from './context';
-import { appendHistory } from './history';
+import { historyBatches } from './history';
 import type { Caller } from './vault';
 
 const raiseRevision = prepared((db, args: { workspaceId: string }) =>
@@ -104,8 +110,7 @@ export async function write(
     }
     demand(context, request.permission);
     const json = JSON.stringify((await apply(context)) ?? {});
-    await appendHistory(
-      db,
+    const trail = historyBatches(
       { workspaceId, rev, now: context.now, actorId: memberId },
       context.history,
       route,
@@ -113,10 +118,12 @@ export async function write(
     if (unanswered) {
       const reply = secret ? services.vault.seal(json) : json;
       const undo = context.undo ? JSON.stringify(context.undo) : null;
-      await insertRows(db, 'requests', [
-        { ...unanswered, route, rev, status, reply, undo },
+      trail.push([
+        'requests',
+        [{ ...unanswered, route, rev, status, reply, undo }],
       ]);
     }
+    await insertBatches(db, trail);
     accessChanged = context.accessChanged ?? false;
     return { status, json };
   }
