@@ -25,10 +25,12 @@ export interface TrayConfirm {
   run(): Promise<void>;
 }
 
+export type TrayConfirms = Partial<
+  Record<'out' | 'in' | 'takeOver' | 'handOver', TrayConfirm>
+>;
+
 /** The buttons that the tray's contents call for. Each makes one write. */
-export function useTrayConfirms(
-  lines: readonly TrayLine[],
-): Partial<Record<'out' | 'in' | 'takeOver' | 'handOver', TrayConfirm>> {
+export function useTrayConfirms(lines: readonly TrayLine[]): TrayConfirms {
   const { custody, memory, memberId, now } = useReplica();
   const { remove } = useTray();
   const confirm = useConfirm();

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TrayLine } from '@gear-tracker/domain';
 
-import { Button, Inline, useTheme } from '@app/components';
+import { Button, useTheme } from '@app/components';
 import { useCan } from '@app/store';
 import { space } from '@app/theme';
 
 import { useTrayConfirms } from '../useTrayConfirms';
+import { ConfirmButtons } from './ConfirmButtons';
 import { DueChips, HolderChips } from './LoanChips';
 
 export function TrayFooter({
@@ -18,7 +19,8 @@ export function TrayFooter({
   compact: boolean;
 }): ReactElement | null {
   const { colors } = useTheme();
-  const { out, in: back, takeOver, handOver } = useTrayConfirms(lines);
+  const confirms = useTrayConfirms(lines);
+  const { out, in: back, takeOver, handOver } = confirms;
   const forOthers = useCan('checkout.any');
   // A reserved item may be free until an earlier due time, so that choice stays within reach.
   const choosesLoan =
@@ -43,27 +45,7 @@ export function TrayFooter({
           onPress={handOver.run}
         />
       )}
-      <Inline>
-        {out && <Button large grow label={out.label} onPress={out.run} />}
-        {back && (
-          <Button
-            large
-            grow
-            tone="success"
-            label={back.label}
-            onPress={back.run}
-          />
-        )}
-        {takeOver && (
-          <Button
-            large
-            grow
-            tone="warning"
-            label={takeOver.label}
-            onPress={takeOver.run}
-          />
-        )}
-      </Inline>
+      <ConfirmButtons confirms={confirms} />
     </View>
   );
 }

@@ -10,11 +10,13 @@ import {
 
 import { GroupedList } from '@app/components';
 import { formatTime } from '@app/features/common/time';
+import { useLastConfirm } from '@app/features/custody/useConfirm';
 import { Notices } from '@app/features/sync/components/Notices';
 import { useNow, useSelect } from '@app/store';
 
 import { dueTimeOf, selectTray } from '../trayState';
 import { EmptyTray } from './EmptyTray';
+import { LastConfirmRow } from './LastConfirmRow';
 import { ItemLine, KitLine, PieceLine, ProblemLine } from './TrayRows';
 
 interface TrayRow {
@@ -54,6 +56,7 @@ export function TrayList({
   lines: readonly TrayLine[];
 }): ReactElement {
   const now = useNow();
+  const last = useLastConfirm();
   const due = useSelect(state => selectTray(state).due);
   const hasNotices = useSelect(state => state.queue.notices.length > 0);
   const titles: Record<Direction, string> = {
@@ -69,6 +72,7 @@ export function TrayList({
       sectionOf={({ line }) => titles[line.direction]}
       renderRow={renderRow}
       header={hasNotices && <Notices most={1} />}
+      listFooter={lines.length > 0 && last && <LastConfirmRow last={last} />}
       empty={<EmptyTray />}
     />
   );
