@@ -12,6 +12,14 @@ import type { ItemStatus, Permission } from '@gear-tracker/domain';
 
 import type { Hue, IconName } from '@app/components';
 
+import type { EventsRoutes } from './params/events';
+import type { ImportingRoutes } from './params/importing';
+import type { IntegrationsRoutes } from './params/integrations';
+import type { LibraryRoutes } from './params/library';
+import type { RentalsRoutes } from './params/rentals';
+import type { SharingRoutes } from './params/sharing';
+import type { TeamRoutes } from './params/team';
+
 export type TabRoutes = {
   Home: undefined;
   Gear: { status?: ItemStatus } | undefined;
@@ -21,25 +29,31 @@ export type TabRoutes = {
 };
 
 /** Every screen and its parameters. Each feature lists its screens in its own `feature.ts`. */
-export type Routes = {
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Sync: undefined;
-  /** Condition, notes and repair flag: kept in the tray, sent with a check-in, or reported alone. */
-  Findings: { id: string; purpose: 'tray' | 'checkIn' | 'report' };
-  Extend: { checkoutIds: string[] };
-  HandOver: { itemIds: string[] };
-  Item: { id: string };
-  /** Without an id it adds an item. `forTray` puts the new item in the scan tray. */
-  ItemForm: { id?: string; assetTag?: string; forTray?: boolean } | undefined;
-  Kits: undefined;
-  Kit: { id: string };
-  KitForm: { id?: string } | undefined;
-  Labels: { itemIds?: string[]; kitIds?: string[] } | undefined;
-  ItemHistory: { id: string };
-  MemberHistory: { id: string };
-  Members: undefined;
-  Invite: undefined;
-};
+export type Routes = LibraryRoutes &
+  ImportingRoutes &
+  TeamRoutes &
+  EventsRoutes &
+  IntegrationsRoutes &
+  RentalsRoutes &
+  SharingRoutes & {
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    Sync: undefined;
+    /** Condition, notes and repair flag: kept in the tray, sent with a check-in, or reported alone. */
+    Findings: { id: string; purpose: 'tray' | 'checkIn' | 'report' };
+    Extend: { checkoutIds: string[] };
+    HandOver: { itemIds: string[] };
+    Item: { id: string };
+    /** Without an id it adds an item. `forTray` puts the new item in the scan tray. */
+    ItemForm: { id?: string; assetTag?: string; forTray?: boolean } | undefined;
+    Kits: undefined;
+    Kit: { id: string };
+    KitForm: { id?: string } | undefined;
+    Labels: { itemIds?: string[]; kitIds?: string[] } | undefined;
+    ItemHistory: { id: string };
+    MemberHistory: { id: string };
+    Members: undefined;
+    Invite: undefined;
+  };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,

@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
 import { checkoutSchema } from '../custody';
-import { eventSchema, reservationSchema } from '../events';
+import { eventSchema, reservationSchema, taskRecordSchemas } from '../events';
 import { groupingSchema, itemSchema, kitSchema } from '../gear';
+import { rentalRecordSchemas } from '../rentals';
+import { sharingRecordSchemas } from '../sharing';
 import { memberSchema, roleSchema, workspaceSchema } from '../team';
 
 /** Everything that devices keep a copy of. */
@@ -17,6 +19,9 @@ export const recordSchemas = {
   checkouts: checkoutSchema,
   events: eventSchema,
   reservations: reservationSchema,
+  ...taskRecordSchemas,
+  ...rentalRecordSchemas,
+  ...sharingRecordSchemas,
 };
 
 export type RecordKind = keyof typeof recordSchemas;

@@ -5,6 +5,10 @@ import * as spine from './002-spine';
 import * as gear from './003-gear';
 import * as events from './004-events';
 import * as mail from './005-mail';
+import * as media from './006-media';
+import * as integrations from './007-integrations';
+import * as rentals from './008-rentals';
+import * as sharing from './009-sharing';
 
 /** A released migration never changes. Add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -13,4 +17,8 @@ export const migrations: Record<string, Migration> = {
   '003-gear': gear,
   '004-events': events,
   '005-mail': mail,
+  '006-media': media,
+  '007-integrations': integrations,
+  '008-rentals': rentals,
+  '009-sharing': sharing,
 };

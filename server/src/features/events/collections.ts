@@ -47,3 +47,5 @@ export const reservations: Collection<'reservations'> = {
           : 'fulfilled',
     })),
 };
+
+export const taskCollections = {};

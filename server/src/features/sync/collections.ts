@@ -1,11 +1,17 @@
 import { checkouts } from '@server/features/custody/collection';
-import { events, reservations } from '@server/features/events/collections';
+import {
+  events,
+  reservations,
+  taskCollections,
+} from '@server/features/events/collections';
 import {
   categories,
   items,
   kits,
   locations,
 } from '@server/features/gear/collections';
+import { rentalCollections } from '@server/features/rentals/collections';
+import { sharingCollections } from '@server/features/sharing/collections';
 import { members, roles, workspaces } from '@server/features/team/collections';
 import type { Collection, Kind } from '@server/spine/collection';
 
@@ -21,4 +27,7 @@ export const syncedCollections: { [K in Kind]: Collection<K> } = {
   checkouts,
   events,
   reservations,
+  ...taskCollections,
+  ...rentalCollections,
+  ...sharingCollections,
 };

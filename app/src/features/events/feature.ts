@@ -1,0 +1,3 @@
+import type { Feature } from '@app/navigation/routes';
+
+export const events: Feature = { screens: [], menu: [] };

@@ -1,0 +1,1 @@
+export type EventsRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ImportingRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type IntegrationsRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LibraryRoutes = Record<never, never>;

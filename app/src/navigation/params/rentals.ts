@@ -1,0 +1,1 @@
+export type RentalsRoutes = Record<never, never>;

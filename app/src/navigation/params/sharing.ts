@@ -1,0 +1,1 @@
+export type SharingRoutes = Record<never, never>;

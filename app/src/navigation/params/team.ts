@@ -1,0 +1,1 @@
+export type TeamRoutes = Record<never, never>;

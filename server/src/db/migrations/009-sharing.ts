@@ -1,0 +1,3 @@
+import type { Schemaless } from './builder';
+
+export async function up(_db: Schemaless): Promise<void> {}

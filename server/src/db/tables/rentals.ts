@@ -1,0 +1,1 @@
+export type RentalTables = Record<never, never>;

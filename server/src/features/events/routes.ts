@@ -1,0 +1,3 @@
+import type { Api } from '@server/http/api';
+
+export function eventRoutes(_api: Api): void {}

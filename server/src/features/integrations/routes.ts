@@ -1,0 +1,3 @@
+import type { Api } from '@server/http/api';
+
+export function integrationRoutes(_api: Api): void {}

@@ -1,0 +1,3 @@
+import type { Api } from '@server/http/api';
+
+export function mediaRoutes(_api: Api): void {}

@@ -1,0 +1,3 @@
+import type { Api } from '@server/http/api';
+
+export function rentalRoutes(_api: Api): void {}

@@ -1,0 +1,3 @@
+import type { Api } from '@server/http/api';
+
+export function sharingRoutes(_api: Api): void {}
