@@ -42,7 +42,7 @@ test('acceptance 10: a quick checkout made offline is marked Unsynced, and syncs
   expect(await loans()).toEqual(['Sam: A2 → A2']);
 });
 
-test('acceptance 5: a loan turns red in the open list, and its holder gets an e-mail', async ({
+test('acceptance 5: a loan turns red in the open list, and its holder gets an e-mail and a notification', async ({
   device,
   ownServer,
 }) => {
@@ -51,6 +51,16 @@ test('acceptance 5: a loan turns red in the open list, and its holder gets an e-
   const { sam, items } = await smallCrew(server);
   const { page } = await device(sam, {
     baseURL: server.url,
+    permissions: ['notifications'],
+  });
+  await page.evaluate(() => {
+    const titles = ((window as any).notified = []);
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        titles.push(title);
+      }
+    };
   });
   await openTab(page, 'Who has what');
   const loan = await sam.checkOut([items[0]]);
@@ -69,6 +79,7 @@ test('acceptance 5: a loan turns red in the open list, and its holder gets an e-
   const title = 'Item A1 (A1) is overdue';
   const mail = await smtp.waitFor(sam.email, /overdue/);
   expect(mail.subject).toContain(title);
+  await expect.poll(() => page.evaluate('notified')).toEqual([title]);
   await smtp.stop();
 });
 

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useLinkTo } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   type ComponentType,
@@ -12,6 +12,7 @@ import { navigationTheme, useTheme } from '@app/components';
 import { WhoHasWhatScreen } from '@app/features/custody/screens/WhoHasWhatScreen';
 import { GearScreen } from '@app/features/gear/screens/GearScreen';
 import { HomeScreen } from '@app/features/home/screens/HomeScreen';
+import { useDeviceReminders } from '@app/features/reminders';
 import { ScanScreen } from '@app/features/scan/screens/ScanScreen';
 import { useRefusalAlerts } from '@app/features/sync/useRefusalAlerts';
 
@@ -28,6 +29,8 @@ const noBar = (): null => null;
 const documentTitle = { formatter: (): string => 'Gear Tracker' };
 
 function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
+  const linkTo = useLinkTo();
+  useDeviceReminders(path => linkTo(`/${path}`));
   useRefusalAlerts(
     useCallback(() => navigation.navigate('Sync'), [navigation]),
   );

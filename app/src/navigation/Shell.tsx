@@ -32,7 +32,9 @@ export function Shell({
 }: Props): ReactElement {
   const isWide = useIsWide();
   const [tabsRoute, opened] = routes;
-  const tab = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
+  const tab =
+    (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ??
+    (opened ? 'More' : 'Home');
   const inForm = screens.some(
     ({ name, modal }) => modal && name === routes.at(-1)?.name,
   );

@@ -1,15 +1,9 @@
 import type { Files } from './contracts';
-
-/** Long enough for the browser to have begun the download. */
-const KEEP_URL_MS = 60_000;
+import { download } from './download.web';
 
 export const files: Files = {
   async shareText({ name, mimeType, text }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    link.download = name;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS);
+    download(name, new Blob([text], { type: mimeType }));
   },
 
   async pickSpreadsheet() {

@@ -7,12 +7,12 @@ import {
   EmptyState,
   GroupedList,
   Inline,
+  ModalBar,
+  ModalWindow,
   Row,
   SearchField,
   Stack,
 } from '@app/components';
-import { ModalBar } from '@app/components/pages/ModalBar';
-import { ModalWindow } from '@app/components/pages/ModalWindow';
 import { selectItems, useSelect } from '@app/store';
 
 import { ChoiceRow } from './ChoiceRow';

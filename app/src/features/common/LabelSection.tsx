@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ActionRow, Section, Stack, Text } from '@app/components';
-// Not the kit's lazy one: without a service worker, its code could not be fetched offline.
-import { QrCode } from '@app/components/deferred/QrCode';
+import { ActionRow, QrCode, Section, Stack, Text } from '@app/components';
 import { type Routes, useGo } from '@app/navigation/routes';
 
 interface Props {

@@ -75,6 +75,10 @@ export async function up(db: Schemaless): Promise<void> {
     where: ['returnedAt', 'is'],
   });
 
+  await createIndex(db, 'checkouts', ['workspaceId', 'holderMemberId'], {
+    where: ['returnedAt', 'is'],
+  });
+
   await createTable(
     db,
     'holdings',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, EmptyState, Inline, Page } from '@app/components';
 import { restingWhenHidden } from '@app/features/common/restingWhenHidden';
+import { ReminderOffer } from '@app/features/reminders';
 import { Notices } from '@app/features/sync/components/Notices';
 import { SyncIndicator } from '@app/features/sync/components/SyncIndicator';
 import { openTab, useGo } from '@app/navigation/routes';
@@ -35,6 +36,7 @@ function HomeTab(): ReactElement {
         />
       </Inline>
       <Counts />
+      <ReminderOffer />
       <MyGear />
       {isEmpty && mayAdd && (
         <EmptyState
