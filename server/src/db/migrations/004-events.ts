@@ -21,4 +21,14 @@ export async function up(db: Schemaless): Promise<void> {
   // By end, so that a conflict check never reads an item's past reservations.
   await createIndex(db, 'reservations', ['workspaceId', 'itemId', 'end']);
   await createIndex(db, 'reservations', ['workspaceId', 'bookingId']);
+
+  await createSyncedTable(db, 'tasks', {
+    eventId: 'text',
+    title: 'text',
+    assigneeId: 'text?',
+    dueAt: 'bigint?',
+    done: 'integer',
+    externalId: 'text?',
+  });
+  await createIndex(db, 'tasks', ['workspaceId', 'eventId']);
 }

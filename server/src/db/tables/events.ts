@@ -19,4 +19,12 @@ export interface EventTables {
     end: number;
     cancelled: Flag;
   };
+  tasks: Synced & {
+    eventId: string;
+    title: string;
+    assigneeId: string | null;
+    dueAt: number | null;
+    done: Flag;
+    externalId: string | null;
+  };
 }

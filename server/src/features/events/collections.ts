@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { toIso } from '@gear-tracker/domain';
+import { toIso, toIsoOrNull } from '@gear-tracker/domain';
 
 import { fromJson, isIn } from '@server/db';
 import type { Collection } from '@server/spine/collection';
@@ -48,4 +48,22 @@ export const reservations: Collection<'reservations'> = {
     })),
 };
 
-export const taskCollections = {};
+export const tasks: Collection<'tasks'> = {
+  kind: 'tasks',
+  noun: 'task',
+  permission: null,
+  inScope: ({ db }, scope) => isIn(db, 'eventId', [...scope.eventIds]),
+  present: (_context, rows) =>
+    rows.map(row => ({
+      id: row.id,
+      workspaceId: row.workspaceId,
+      eventId: row.eventId,
+      title: row.title,
+      assigneeId: row.assigneeId,
+      dueAt: toIsoOrNull(row.dueAt),
+      done: row.done === 1,
+      externalId: row.externalId,
+    })),
+};
+
+export const taskCollections = { tasks };
