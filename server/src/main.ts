@@ -8,7 +8,7 @@ interface Command {
   /** What follows the command's name, such as FILE. All are required. */
   operands?: string[];
   /** Loads its own code, so that a server does not carry the other commands. */
-  run(operands: string[]): Promise<void>;
+  run(operands: string[], force: boolean): Promise<void>;
 }
 
 const commands: Record<string, Command> = {
@@ -20,6 +20,18 @@ const commands: Record<string, Command> = {
     summary: 'Serve a sample film company from ./demo-data',
     run: async () => (await import('./commands/demo')).demo(),
   },
+  backup: {
+    summary: 'Save the built-in database and the photos as one file',
+    operands: ['FILE'],
+    run: async ([file = '']) =>
+      (await import('./commands/backup')).backup(file),
+  },
+  restore: {
+    summary: 'Bring a backup back, with the server stopped',
+    operands: ['FILE'],
+    run: async ([file = ''], force) =>
+      (await import('./commands/restore')).restore(file, force),
+  },
 };
 
 const usageOf = (name: string): string =>
@@ -30,6 +42,7 @@ const help = `Usage: gear-tracker [command]
 ${Object.entries(commands)
   .map(([name, { summary }]) => `  ${usageOf(name).padEnd(16)}${summary}`)
   .join('\n')}
+  --force         Let restore replace the data that is there
   -h, --help      Show this text
   -v, --version   Show the version
 
@@ -52,11 +65,12 @@ async function main(): Promise<void> {
     options: {
       help: { type: 'boolean', short: 'h' },
       version: { type: 'boolean', short: 'v' },
+      force: { type: 'boolean' },
     },
   });
   if (values.help) return console.log(help);
   if (values.version) return console.log(version);
-  const [option] = Object.keys(values);
+  const [option] = Object.keys(values).filter(name => name !== 'force');
   if (option) throw misuse(`There is no option "${option}".`);
 
   const [name = 'serve', ...operands] = positionals;
@@ -64,7 +78,7 @@ async function main(): Promise<void> {
   if (!command) throw misuse(`There is no command "${name}".`);
   if (operands.length !== (command.operands?.length ?? 0))
     throw misuse(`Usage: gear-tracker ${usageOf(name)}.`);
-  await command.run(operands);
+  await command.run(operands, values.force === true);
 }
 
 main().catch((error: unknown) => {

@@ -1,3 +1,4 @@
+export * from './ads';
 export * from './ids';
 export * from './limits';
 export * from './lists';

@@ -1,6 +1,7 @@
 import type { Api } from '@server/http/api';
 
 import { accountRoutes } from './accounts/routes';
+import { adRoutes } from './ads/routes';
 import { custodyRoutes } from './custody/routes';
 import { eventRoutes } from './events/routes';
 import { gearRoutes } from './gear/routes';
@@ -15,6 +16,7 @@ import { teamRoutes } from './team/routes';
 export const featureRoutes: readonly ((api: Api) => void)[] = [
   accountRoutes,
   teamRoutes,
+  adRoutes,
   syncRoutes,
   gearRoutes,
   custodyRoutes,
