@@ -57,7 +57,7 @@ function leavesOf(given, path = []) {
 }
 
 /** Builds requests for one operation of the OpenAPI document. */
-export function describeOperation(method, template, operation) {
+function describeOperation(method, template, operation) {
   const route = `${method} ${template}`;
   const schema = operation.requestBody?.content['application/json']?.schema;
   const parameters = place =>
@@ -114,4 +114,14 @@ export function describeOperation(method, template, operation) {
       ({ name }) => name === 'x-workspace-id',
     ),
   };
+}
+
+/** Every operation of the server's OpenAPI document. */
+export async function listOperations(client) {
+  const { paths } = await client.get('/openapi.json');
+  return Object.entries<object>(paths).flatMap(([template, methods]) =>
+    Object.entries(methods).map(([method, operation]) =>
+      describeOperation(method.toUpperCase(), template, operation),
+    ),
+  );
 }

@@ -2,7 +2,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { Client, sendRaw } from '../client';
 import { startTestServer } from '../server';
-import { describeOperation } from './requests';
+import { listOperations } from './requests';
 import { contentsOf, publicRoutes, seedWorld } from './world';
 
 const server = await startTestServer();
@@ -13,13 +13,7 @@ const theirs = await seedWorld(server);
 const readOnlyWorld = await seedWorld(server);
 const worldFor = method =>
   method === 'GET' ? readOnlyWorld : seedWorld(server);
-const operations = Object.entries<object>(
-  (await stranger.get('/openapi.json')).paths,
-).flatMap(([template, methods]) =>
-  Object.entries(methods).map(([method, operation]) =>
-    describeOperation(method.toUpperCase(), template, operation),
-  ),
-);
+const operations = await listOperations(stranger);
 
 const oddText = [
   'a\0b',
