@@ -1,3 +1,6 @@
 export * from './codes';
+export * from './families';
+export * from './filters';
 export * from './groupings';
 export * from './items';
+export * from './removal';

@@ -83,16 +83,15 @@ export type NewItem = z.output<typeof newItemSchema>;
 export const itemChangeSchema = newItemSchema.partial();
 export type ItemChange = z.output<typeof itemChangeSchema>;
 
+export const vendorDateMissing = 'Rented-in gear needs its return date.';
+
 /** The vendor's date, which rented-in gear must have and owned gear does not keep. */
 export function vendorReturnDate(
   ownership: Item['ownership'],
   date: string | null | undefined,
 ): string | null {
   if (ownership === 'rented_in' && !date) {
-    throw refuse.invalid(
-      'rentalReturnDate',
-      'Rented-in gear needs its return date.',
-    );
+    throw refuse.invalid('rentalReturnDate', vendorDateMissing);
   }
   return ownership === 'owned' ? null : (date ?? null);
 }

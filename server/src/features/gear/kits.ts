@@ -63,6 +63,7 @@ async function changeContents(
   const { addItemIds = [], removeItemIds = [] } = change.itemIds
     ? kitContentsChange(before, change.itemIds)
     : change;
+  await findRows(context, items, change.removeItemIds ?? []);
   const unwanted = new Set(removeItemIds);
   // Pieces that the caller cannot see are not theirs to take out.
   const leaving = before.filter(

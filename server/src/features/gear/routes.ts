@@ -22,8 +22,10 @@ import {
   locations,
   withStatuses,
 } from './collections';
+import { groupingRoutes } from './groupingRoutes';
 import { addItem, changeItem, describeItem } from './items';
 import { addKit, changeKit, deleteKit } from './kits';
+import { removalRoutes } from './removalRoutes';
 
 const containsWord = (word: string): Condition =>
   sql`"searchKey" like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
@@ -72,6 +74,7 @@ export function gearRoutes(api: Api): void {
     reply: itemWithStatusSchema,
     handle: (context, { id, body }) => changeItem(context, id, body),
   });
+  removalRoutes(api);
 
   serveRecords(api, '/kits', kits);
   api.write({
@@ -101,6 +104,6 @@ export function gearRoutes(api: Api): void {
     handle: (context, { id }) => deleteKit(context, id),
   });
 
-  serveRecords(api, '/locations', locations);
-  serveRecords(api, '/categories', categories);
+  groupingRoutes(api, locations);
+  groupingRoutes(api, categories);
 }
