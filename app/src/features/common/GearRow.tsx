@@ -4,8 +4,12 @@ import { Row, type RowProps } from '@app/components';
 import { holderName, useGear, useNow, useSelect } from '@app/store';
 
 import { StatusBadge, UnsyncedBadge } from './badges';
+import { CategoryPicture } from './CategoryPicture';
+import { OwnershipBadge } from './OwnershipBadge';
 
-/** An item in any list: its name, tag, holder and status. */
+const pictureSize = 36;
+
+/** An item in any list: its picture, name, tag, holder and status. */
 export function GearRow({
   itemId,
   ...row
@@ -17,6 +21,7 @@ export function GearRow({
   const { item, checkout, unsynced } = gear;
   return (
     <Row
+      leading={<CategoryPicture category={item.category} size={pictureSize} />}
       title={item.name}
       subtitle={
         checkout
@@ -24,7 +29,14 @@ export function GearRow({
           : item.assetTag
       }
       trailing={<StatusBadge gear={gear} now={now} />}
-      badges={unsynced && <UnsyncedBadge />}
+      badges={
+        (unsynced || item.ownership !== 'owned') && (
+          <>
+            <OwnershipBadge item={item} now={now} />
+            {unsynced && <UnsyncedBadge />}
+          </>
+        )
+      }
       chevron={false}
       {...row}
     />

@@ -1,4 +1,4 @@
-import type { Control } from 'react-hook-form';
+import type { Control, UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 
 import {
@@ -6,20 +6,34 @@ import {
   type Item,
   newItemSchema,
   readTypedAmount,
+  vendorDateMissing,
 } from '@gear-tracker/domain';
 
 /** The server's rules, with the value read as people type it. */
-export const itemFormSchema = newItemSchema.extend({
-  value: z
-    .string()
-    .transform(
-      (typed): string | number | null => readTypedAmount(typed).trim() || null,
-    )
-    .pipe(amountSchema.nullable()),
-});
+export const itemFormSchema = newItemSchema
+  .extend({
+    value: z
+      .string()
+      .transform(
+        (typed): string | number | null =>
+          readTypedAmount(typed).trim() || null,
+      )
+      .pipe(amountSchema.nullable()),
+  })
+  .refine(
+    ({ ownership, rentalReturnDate }) =>
+      ownership !== 'rented_in' || !!rentalReturnDate,
+    { path: ['rentalReturnDate'], error: vendorDateMissing },
+  );
 
 export type ItemFormValues = z.input<typeof itemFormSchema>;
 export type ItemFormControl = Control<
+  ItemFormValues,
+  unknown,
+  z.output<typeof itemFormSchema>
+>;
+
+export type ItemForm = UseFormReturn<
   ItemFormValues,
   unknown,
   z.output<typeof itemFormSchema>
@@ -35,4 +49,9 @@ export const itemFormValues = (item: Partial<Item>): ItemFormValues => ({
   condition: item.condition ?? 'good',
   value: item.value ?? '',
   currency: item.currency,
+  locationId: item.locationId ?? null,
+  ownership:
+    item.ownership === 'borrowed' ? undefined : (item.ownership ?? 'owned'),
+  rentalReturnDate: item.rentalReturnDate ?? null,
+  catalogRef: item.catalogRef ?? null,
 });

@@ -1,1 +1,6 @@
-export type LibraryRoutes = Record<never, never>;
+export type LibraryRoutes = {
+  Repairs: undefined;
+  RepairHistory: { id: string };
+  Categories: undefined;
+  Locations: undefined;
+};

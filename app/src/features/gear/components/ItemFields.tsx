@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { conditions } from '@gear-tracker/domain';
-
 import { FormPicker, FormText, Section } from '@app/components';
-import { capitalized } from '@app/features/common/time';
+import { conditionOptions } from '@app/features/common/conditionOptions';
 
-import type { ItemFormControl } from '../itemForm';
+import type { ItemForm } from '../itemForm';
+import { CatalogRow } from './CatalogRow';
 import { CategoryField } from './CategoryField';
+import { LocationField } from './LocationField';
+import { OwnershipFields } from './OwnershipFields';
 
-const conditionOptions = conditions.map(id => ({ id, title: capitalized(id) }));
 const asCode = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
 interface Props {
-  control: ItemFormControl;
+  form: ItemForm;
   isNew: boolean;
 }
 
-export function ItemFields({ control, isNew }: Props): ReactElement {
+export function ItemFields({ form, isNew }: Props): ReactElement {
+  const { control } = form;
   return (
     <>
+      <Section>
+        <CatalogRow form={form} />
+      </Section>
       <Section>
         <FormText
           control={control}
@@ -38,6 +42,8 @@ export function ItemFields({ control, isNew }: Props): ReactElement {
           }
           {...asCode}
         />
+        <CategoryField control={control} />
+        <LocationField control={control} />
       </Section>
       <Section title="Details">
         <FormText
@@ -58,7 +64,6 @@ export function ItemFields({ control, isNew }: Props): ReactElement {
           label="Model"
           autoCorrect={false}
         />
-        <CategoryField control={control} />
         <FormPicker
           control={control}
           name="condition"
@@ -80,6 +85,7 @@ export function ItemFields({ control, isNew }: Props): ReactElement {
           {...asCode}
         />
       </Section>
+      <OwnershipFields control={control} />
     </>
   );
 }

@@ -23,7 +23,7 @@ export const NoGearFound = ({
   <EmptyState
     icon="magnify"
     title="Nothing matches"
-    message="Try fewer words or another status. Retired gear is listed only under Retired."
+    message="Try fewer words or filters. Retired gear is listed only under Retired."
     actions={[{ label: 'Show all gear', onPress: onShowAll }]}
   />
 );

@@ -1,8 +1,14 @@
-import { memo, type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 
-import { countOf, type Item, type ItemStatus } from '@gear-tracker/domain';
+import {
+  countOf,
+  type GearFilter,
+  type Item,
+  passesFilter,
+} from '@gear-tracker/domain';
 
 import { ListPage } from '@app/components';
+import { AdCard } from '@app/features/ads/AdCard';
 import { GearRow } from '@app/features/common/GearRow';
 import { restingWhenHidden } from '@app/features/common/restingWhenHidden';
 import { useItemSearch } from '@app/features/common/useItemSearch';
@@ -15,21 +21,32 @@ import {
   useSelect,
 } from '@app/store';
 
+import { FilterChips } from '../components/FilterChips';
+import { FilterSheet } from '../components/FilterSheet';
 import { NoGearFound, NoGearYet } from '../components/NoGear';
-import { StatusChips } from '../components/StatusChips';
 
-/** With no status chosen, everything but retired gear. */
-function useStatusFilter(
-  wanted: ItemStatus | undefined,
-): (item: Item) => boolean {
+function useFilterTest(filter: GearFilter): (item: Item) => boolean {
   const custody = useSelect(selectCustody);
   return useCallback(
-    item => {
-      const { status } = gearOf(item, custody);
-      return wanted ? status === wanted : status !== 'retired';
-    },
-    [custody, wanted],
+    item => passesFilter(item, gearOf(item, custody).status, filter),
+    [custody, filter],
   );
+}
+
+/** The status is kept in the route, so that Home's tiles and links can set it. */
+function useGearFilter({
+  route,
+  navigation,
+}: TabProps<'Gear'>): [GearFilter, (filter: GearFilter) => void] {
+  const [rest, setRest] = useState<GearFilter>({});
+  const status = route.params?.status;
+  return [
+    useMemo(() => ({ ...rest, status }), [rest, status]),
+    next => {
+      setRest(next);
+      navigation.setParams({ status: next.status });
+    },
+  ];
 }
 
 // Memoized, so that a keystroke in the search field redraws no row that stays.
@@ -42,52 +59,70 @@ const ListedItem = memo(function ListedItem({
   return <GearRow itemId={id} onPress={() => go.navigate('Item', { id })} />;
 });
 
-function GearTab({ route, navigation }: TabProps<'Gear'>): ReactElement {
+function GearTab(props: TabProps<'Gear'>): ReactElement {
   const go = useGo();
   const mayEdit = useCan('gear.edit');
   const hasGear = useSelect(state => selectItems(state).size > 0);
   const [query, setQuery] = useState('');
-  const status = route.params?.status;
-  const items = useItemSearch(query, useStatusFilter(status));
+  const [filter, setFilter] = useGearFilter(props);
+  const [filtering, setFiltering] = useState(false);
+  const items = useItemSearch(query, useFilterTest(filter));
+  const count = countOf(items.length, 'item');
 
   const add = (): void => go.navigate('ItemForm');
-  const showStatus = (next?: ItemStatus): void =>
-    navigation.setParams({ status: next });
   function showAll(): void {
     setQuery('');
-    showStatus();
+    setFilter({});
   }
 
   return (
-    <ListPage
-      root
-      title="Gear"
-      subtitle={hasGear ? countOf(items.length, 'item') : undefined}
-      actions={[mayEdit && { label: 'Add item', icon: 'plus', onPress: add }]}
-      search={
-        hasGear
-          ? {
-              label: 'Search gear',
-              placeholder: 'Name, tag or serial',
-              value: query,
-              onChangeText: setQuery,
-            }
-          : undefined
-      }
-      accessory={
-        hasGear && <StatusChips value={status} onChange={showStatus} />
-      }
-      data={items}
-      keyOf={item => item.id}
-      renderRow={item => <ListedItem id={item.id} />}
-      empty={
-        hasGear ? (
-          <NoGearFound onShowAll={showAll} />
-        ) : (
-          <NoGearYet onAdd={mayEdit ? add : undefined} />
-        )
-      }
-    />
+    <>
+      <ListPage
+        root
+        title="Gear"
+        subtitle={hasGear ? count : undefined}
+        actions={[
+          hasGear && {
+            label: 'Filters',
+            icon: 'filter-variant',
+            onPress: () => setFiltering(true),
+          },
+          mayEdit && { label: 'Add item', icon: 'plus', onPress: add },
+        ]}
+        search={
+          hasGear
+            ? {
+                label: 'Search gear',
+                placeholder: 'Name, tag or serial',
+                value: query,
+                onChangeText: setQuery,
+              }
+            : undefined
+        }
+        accessory={
+          hasGear && <FilterChips filter={filter} onChange={setFilter} />
+        }
+        data={items}
+        keyOf={item => item.id}
+        renderRow={item => <ListedItem id={item.id} />}
+        listFooter={items.length > 0 && <AdCard />}
+        empty={
+          hasGear ? (
+            <NoGearFound onShowAll={showAll} />
+          ) : (
+            <NoGearYet onAdd={mayEdit ? add : undefined} />
+          )
+        }
+      />
+      {filtering && (
+        <FilterSheet
+          filter={filter}
+          summary={count}
+          onChange={setFilter}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </>
   );
 }
 

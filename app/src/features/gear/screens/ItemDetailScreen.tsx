@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Inline, Page } from '@app/components';
 import { StatusBadge, UnsyncedBadge } from '@app/features/common/badges';
+import { CategoryPicture } from '@app/features/common/CategoryPicture';
 import { GonePage } from '@app/features/common/GonePage';
 import { LabelSection } from '@app/features/common/LabelSection';
+import { OwnershipBadge } from '@app/features/common/OwnershipBadge';
 import { ItemCustody } from '@app/features/custody/components/ItemCustody';
 import { LatestHistory } from '@app/features/history/components/LatestHistory';
 import { ItemKit } from '@app/features/kits/components/ItemKit';
@@ -11,6 +13,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useCan, useGear, useNow } from '@app/store';
 
 import { ItemFacts } from '../components/ItemFacts';
+import { ItemRemoval } from '../components/ItemRemoval';
 
 export function ItemDetailScreen({
   route,
@@ -34,7 +37,9 @@ export function ItemDetailScreen({
       ]}
       accessory={
         <Inline wrap>
+          <CategoryPicture category={item.category} />
           <StatusBadge gear={gear} now={now} />
+          <OwnershipBadge item={item} now={now} />
           {gear.unsynced && <UnsyncedBadge />}
         </Inline>
       }
@@ -48,6 +53,7 @@ export function ItemDetailScreen({
       <ItemFacts item={item} />
       <ItemKit item={item} />
       <LatestHistory key={id} itemId={id} />
+      {mayEdit && <ItemRemoval gear={gear} />}
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import type { Item } from '@gear-tracker/domain';
 
-import { FormPage } from '@app/components';
+import { Button, FormPage } from '@app/components';
 import { changedFields } from '@app/features/common/changedFields';
 import { GonePage } from '@app/features/common/GonePage';
 import { submitter } from '@app/features/common/submit';
@@ -15,6 +15,7 @@ import { selectItems, selectWorkspace, useSelect } from '@app/store';
 
 import { ItemFields } from '../components/ItemFields';
 import { itemFormSchema, itemFormValues } from '../itemForm';
+import { useAddAnother } from '../useAddAnother';
 
 export function ItemFormScreen(props: ScreenProps<'ItemForm'>): ReactElement {
   const id = props.route.params?.id;
@@ -40,6 +41,7 @@ function ItemForm({
     defaultValues: itemFormValues(item ?? { assetTag, currency }),
   });
   const { isDirty, dirtyFields } = form.formState;
+  const another = useAddAnother(form);
 
   const submit = submitter(form, async values => {
     if (item) {
@@ -62,8 +64,22 @@ function ItemForm({
       title={item ? 'Edit item' : 'New item'}
       dirty={isDirty}
       onSave={submit}
+      busy={another.busy}
+      error={another.error}
+      footer={
+        !item &&
+        !forTray && (
+          <Button
+            variant="tinted"
+            label="Save and add another"
+            busy={another.busy}
+            disabled={form.formState.isSubmitting}
+            onPress={another.run}
+          />
+        )
+      }
     >
-      <ItemFields control={form.control} isNew={!item} />
+      <ItemFields form={form} isNew={!item} />
     </FormPage>
   );
 }

@@ -8,8 +8,10 @@ import type { Pages } from '@app/store';
 /** Goes under a history's rows: that more is coming, that it failed, or that there is none. */
 export function HistoryStatus({
   history,
+  emptyText = 'No history yet.',
 }: {
   history: Pages<HistoryEntry>;
+  emptyText?: string;
 }): ReactElement | null {
   const { data, loading, error, loadMore } = history;
   if (error)
@@ -25,7 +27,7 @@ export function HistoryStatus({
   if (loading) return <Spinner small label="Loading history" />;
   return data.length ? null : (
     <Text tone="secondary" center>
-      No history yet.
+      {emptyText}
     </Text>
   );
 }

@@ -25,6 +25,10 @@ export function LatestHistory({ itemId }: { itemId: string }): ReactElement {
               onPress={() => go.navigate('ItemHistory', { id: itemId })}
             />
           )}
+          <Row
+            title="Repair history"
+            onPress={() => go.navigate('RepairHistory', { id: itemId })}
+          />
         </Section>
       )}
       <HistoryStatus history={history} />

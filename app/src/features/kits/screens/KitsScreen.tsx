@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { EmptyState, ListPage } from '@app/components';
+import { AdCard } from '@app/features/ads/AdCard';
 import { useKitSearch } from '@app/features/common/useKitSearch';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useCan, useSelect } from '@app/store';
@@ -25,6 +26,7 @@ export function KitsScreen({ navigation }: ScreenProps<'Kits'>): ReactElement {
       data={kits}
       keyOf={kit => kit.id}
       renderRow={kit => <KitRow kit={kit} />}
+      listFooter={kits.length > 0 && <AdCard />}
       empty={
         hasKits ? (
           <EmptyState
