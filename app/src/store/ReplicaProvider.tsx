@@ -3,6 +3,8 @@ import { Provider } from 'react-redux';
 
 import { MINUTE } from '@gear-tracker/domain';
 
+import { photos } from '@app/platform/photos';
+
 import { NowContext, ReplicaContext } from './hooks';
 import type { Replica } from './replica';
 import { selectCustody } from './selectors/custody';
@@ -63,6 +65,7 @@ export function ReplicaProvider({
   children: ReactNode;
 }): ReactElement {
   const now = useClock(replica);
+  useEffect(() => replica.photos.start(photos.asUpload), [replica]);
   useEffect(
     () => whenSettled(replica, () => warmIndexes(replica.store.getState())),
     [replica],

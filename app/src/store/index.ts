@@ -11,6 +11,7 @@ export {
   type Notice,
   timeOf,
 } from './outbox/entries';
+export { photoUrl } from './photos/pictures';
 export type { Records } from './records/records';
 export type { Replica } from './replica';
 export { ReplicaProvider } from './ReplicaProvider';
@@ -19,5 +20,5 @@ export * from './selectors/custody';
 export * from './selectors/gear';
 export * from './selectors/reservations';
 export * from './selectors/team';
-export type { State } from './state';
+export type { QueuedPhoto, State } from './state';
 export { type Pages, usePages } from './usePages';

@@ -9,6 +9,12 @@ import {
   rememberedPrefix,
 } from './memory';
 import { loadQueue, Outbox } from './outbox/Outbox';
+import { loadPhotoQueue, PhotoQueue } from './photos/PhotoQueue';
+import {
+  createPictures,
+  type Pictures,
+  thumbnailPrefix,
+} from './photos/pictures';
 import { eraseRecords, loadRecords } from './records/storage';
 import { createSave, type Save } from './save';
 import {
@@ -25,6 +31,8 @@ import { isRemoval, loadSyncState, Synchronizer } from './sync/Synchronizer';
 export interface Replica extends Identity {
   store: WorkspaceStore;
   custody: Custody;
+  photos: PhotoQueue;
+  pictures: Pictures;
   memory: Memory;
   cache: Cache;
   save: Save;
@@ -60,6 +68,7 @@ export interface ReplicaParts {
 export async function eraseReplica(cache: Cache): Promise<void> {
   await eraseRecords(cache);
   await cache.write({ removePrefix: rememberedPrefix });
+  await cache.write({ removePrefix: thumbnailPrefix });
 }
 
 /** Opens from the cache alone, without the network. */
@@ -73,16 +82,19 @@ export async function openReplica({
 }: ReplicaParts): Promise<Replica> {
   const { workspaceId, memberId } = identity;
   // The queue first: an entry that another tab finishes meanwhile is then in the records.
-  const [queue, { records, cursor }, sync, remembered] = await Promise.all([
-    loadQueue(cache),
-    loadRecords(cache),
-    loadSyncState(cache),
-    loadRemembered(cache),
-  ]);
+  const [queue, { records, cursor }, sync, remembered, queuedPhotos] =
+    await Promise.all([
+      loadQueue(cache),
+      loadRecords(cache),
+      loadSyncState(cache),
+      loadRemembered(cache),
+      loadPhotoQueue(cache),
+    ]);
   const store = createWorkspaceStore({
     identity,
     records,
     queue,
+    photos: queuedPhotos,
     sync,
     remembered,
   });
@@ -101,6 +113,17 @@ export async function openReplica({
     return reply;
   }
 
+  const now = (): number => Date.now() + store.getState().sync.clockOffset;
+  const photoChannel = `photos:${memberId}`;
+  const photos = new PhotoQueue({
+    store,
+    cache,
+    call,
+    now,
+    mustYield: () => !!outbox.next,
+    exclusive: job => host.exclusive(photoChannel, job),
+    tellOtherTabs: () => host.tellOtherTabs(photoChannel),
+  });
   const synchronizer = new Synchronizer({
     store,
     cache,
@@ -116,12 +139,13 @@ export async function openReplica({
       if (!error && store.getState().sync.problem) live?.wake();
       store.dispatch(syncChanged({ problem: error?.message ?? null }));
       if (isRemoval(error)) onRemoved();
+      if (!error) void photos.send();
     },
   );
-  const now = (): number => Date.now() + store.getState().sync.clockOffset;
   const stoppers = [
     host.onOtherTabs(message => {
       if (message === channel) outbox.reload().then(loop.run, loop.run);
+      if (message === photoChannel) photos.reload().catch(() => {});
     }),
   ];
 
@@ -133,6 +157,8 @@ export async function openReplica({
     now,
     sync: loop.run,
     save: createSave(call, outbox, loop),
+    photos,
+    pictures: createPictures(call, cache, photos),
     memory: createMemory(store, cache),
     custody: createCustody({
       store,
@@ -154,6 +180,7 @@ export async function openReplica({
       closed = true;
       for (const stop of stoppers) stop();
       loop.stop();
+      photos.stop();
       await outbox.idle();
     },
   };

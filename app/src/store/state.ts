@@ -21,6 +21,14 @@ export interface Queue {
   notices: readonly Notice[];
 }
 
+/** A photo that is still on this device only. It is stored as it stands here. */
+export interface QueuedPhoto {
+  key: string;
+  at: number;
+  /** Why the server would not take it. */
+  refusal?: string;
+}
+
 export interface SyncState {
   /** Why the last attempt failed, or null if it worked. */
   problem: string | null;
@@ -36,6 +44,7 @@ export const pulled = createAction<{ records: Records; queue: Queue }>(
   'pulled',
 );
 export const queueChanged = createAction<Queue>('queueChanged');
+export const photosChanged = createAction<QueuedPhoto[]>('photosChanged');
 
 // Plain reducers: Immer would walk every record to freeze it.
 const records = (
@@ -50,6 +59,12 @@ function queue(
   if (pulled.match(action)) return action.payload.queue;
   return queueChanged.match(action) ? action.payload : state;
 }
+
+const photos = (
+  state: readonly QueuedPhoto[] = [],
+  action: UnknownAction,
+): readonly QueuedPhoto[] =>
+  photosChanged.match(action) ? action.payload : state;
 
 export const neverSynced: SyncState = {
   problem: null,
@@ -87,6 +102,7 @@ const reducer = combineReducers({
   identity: (state: Identity = { workspaceId: '', memberId: '' }) => state,
   records,
   queue,
+  photos,
   sync: sync.reducer,
   remembered: remembered.reducer,
 });
@@ -94,7 +110,9 @@ const reducer = combineReducers({
 export type State = ReturnType<typeof reducer>;
 export type WorkspaceStore = Store<State>;
 
-export const createWorkspaceStore = (preloadedState: State): WorkspaceStore =>
+export const createWorkspaceStore = (
+  preloadedState: Partial<State>,
+): WorkspaceStore =>
   configureStore({
     reducer,
     preloadedState,

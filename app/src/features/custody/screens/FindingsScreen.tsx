@@ -18,6 +18,7 @@ import {
 } from '@app/components';
 import { submitter } from '@app/features/common/submit';
 import { capitalized } from '@app/features/common/time';
+import { PhotoField } from '@app/features/photos/PhotoField';
 import { selectTray } from '@app/features/scan/trayState';
 import { useTray } from '@app/features/scan/useTray';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -46,16 +47,23 @@ export function FindingsScreen({
     resolver: zodResolver(findingsSchema),
     defaultValues: {
       ...noted,
+      photoKeys: noted?.photoKeys ?? [],
       condition: noted?.condition ?? gear?.item.condition,
       needsRepair: noted?.needsRepair ?? purpose === 'report',
     },
   });
 
-  async function save({ condition, notes, ...rest }: Findings): Promise<void> {
+  async function save({
+    condition,
+    notes,
+    photoKeys,
+    ...rest
+  }: Findings): Promise<void> {
     // An unchanged condition is not a finding, and must not overwrite a colleague's.
     const findings = {
       ...rest,
       notes: notes || undefined,
+      photoKeys: photoKeys?.length ? photoKeys : undefined,
       condition: condition === gear?.item.condition ? undefined : condition,
     };
     const leave = (): void => navigation.goBack();
@@ -97,6 +105,13 @@ export function FindingsScreen({
             value={field.value ?? 'good'}
             onChange={field.onChange}
           />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="photoKeys"
+        render={({ field }) => (
+          <PhotoField value={field.value} onChange={field.onChange} />
         )}
       />
     </FormPage>

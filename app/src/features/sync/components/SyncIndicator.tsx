@@ -9,8 +9,10 @@ import {
   Touchable,
 } from '@app/components';
 import { useGo } from '@app/navigation/routes';
-import { selectUnsentCount, useSelect } from '@app/store';
+import { useSelect } from '@app/store';
 import { sizes, space } from '@app/theme';
+
+import { selectRefusedCount, selectWaitingCount } from '../counts';
 
 function lookOf(
   refused: number,
@@ -36,9 +38,9 @@ export function SyncIndicator({
   quiet?: boolean;
 }): ReactElement | null {
   const go = useGo();
-  const refused = useSelect(state => state.queue.notices.length);
+  const refused = useSelect(selectRefusedCount);
   const isOffline = useSelect(state => state.sync.problem !== null);
-  const waiting = useSelect(selectUnsentCount);
+  const waiting = useSelect(selectWaitingCount);
   if (quiet && !refused && !isOffline) return null;
   const [icon, label, tone] = lookOf(refused, waiting, isOffline);
   return (

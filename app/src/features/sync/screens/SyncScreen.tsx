@@ -6,6 +6,7 @@ import { capitalized, formatTime } from '@app/features/common/time';
 import { timeOf, useNow, useReplica, useSelect } from '@app/store';
 
 import { Notices } from '../components/Notices';
+import { QueuedPhotos } from '../components/QueuedPhotos';
 import { actionNames, itemNames } from '../describe';
 
 function Connection(): ReactElement {
@@ -53,6 +54,7 @@ export function SyncScreen(): ReactElement {
   const waiting = useSelect(state => state.queue.entries).filter(
     entry => !entry.sent,
   );
+  const hasPhotos = useSelect(state => state.photos.length > 0);
   return (
     <ListPage
       title="Sync"
@@ -60,6 +62,7 @@ export function SyncScreen(): ReactElement {
         <>
           <Connection />
           <Notices />
+          <QueuedPhotos />
         </>
       }
       data={waiting}
@@ -73,9 +76,11 @@ export function SyncScreen(): ReactElement {
         />
       )}
       empty={
-        <Text tone="secondary" center>
-          Nothing is waiting to be sent.
-        </Text>
+        hasPhotos ? undefined : (
+          <Text tone="secondary" center>
+            Nothing is waiting to be sent.
+          </Text>
+        )
       }
     />
   );

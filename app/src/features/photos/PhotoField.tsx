@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+
+import { limits } from '@gear-tracker/domain';
+
+import { ActionRow, Section } from '@app/components';
+import { useAttempt } from '@app/features/common/useAttempt';
+import { photos } from '@app/platform/photos';
+import type { PhotoSource } from '@app/platform/photosContract';
+import { useLatest } from '@app/platform/useLatest';
+import { useReplica } from '@app/store';
+
+import { PhotoStrip } from './PhotoStrip';
+
+interface Props {
+  value: readonly string[] | undefined;
+  onChange(photoKeys: string[]): void;
+}
+
+/** A form's section for photos. Each is stored and queued as it is chosen, so saving never waits for one. */
+export function PhotoField({ value = [], onChange }: Props): ReactElement {
+  const { photos: queue } = useReplica();
+  const attempt = useAttempt();
+  const latest = useLatest(value);
+  const [busy, setBusy] = useState(false);
+  const room = limits.photosPerRecord - value.length;
+
+  async function add(source: PhotoSource): Promise<void> {
+    const added: string[] = [];
+    await attempt(() =>
+      photos.pick(source, room, async dataUrl => {
+        setBusy(true);
+        added.push(await queue.add(dataUrl));
+        onChange([...new Set([...latest.current, ...added])]);
+      }),
+    );
+    setBusy(false);
+  }
+
+  return (
+    <Section
+      title="Photos"
+      footer={
+        room > 0
+          ? undefined
+          : `At most ${limits.photosPerRecord} photos. Remove one to add another.`
+      }
+    >
+      {value.length > 0 && (
+        <PhotoStrip
+          padded
+          photoKeys={value}
+          onRemove={key => onChange(value.filter(other => other !== key))}
+        />
+      )}
+      <ActionRow
+        icon="camera"
+        label="Take a photo"
+        disabled={busy || room <= 0}
+        onPress={() => add('camera')}
+      />
+      <ActionRow
+        icon="image-plus"
+        label="Choose photos"
+        disabled={busy || room <= 0}
+        onPress={() => add('library')}
+      />
+    </Section>
+  );
+}
