@@ -30,6 +30,24 @@ export type SignUpInput = z.output<typeof signUpSchema>;
 
 export const tokenSchema = z.string().trim().min(1).max(200);
 
+export const signInLinkMinutes = 15;
+export const signInLinkRequestSchema = z.object({ email: emailSchema });
+
+export const signInLinkSentSchema = z.object({ mailIsSetUp: z.boolean() });
+export type SignInLinkSent = z.infer<typeof signInLinkSentSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: z
+    .string()
+    .max(longestPassword)
+    .optional()
+    .describe('Not needed just after signing in with a link.'),
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+
+export const profileSchema = z.object({ displayName: nameSchema });
+
 export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
@@ -57,6 +75,7 @@ export type Membership = z.infer<typeof membershipSchema>;
 export const meSchema = z.object({
   user: userSchema,
   memberships: z.array(membershipSchema),
+  hasPassword: z.boolean(),
   mailIsSetUp: z.boolean(),
 });
 export type Me = z.infer<typeof meSchema>;

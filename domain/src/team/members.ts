@@ -4,6 +4,7 @@ import {
   emailSchema,
   idListSchema,
   idSchema,
+  nameSchema,
   optionalLineSchema,
 } from '../basics';
 import { permissions } from './permissions';
@@ -17,6 +18,18 @@ export const roleSchema = z.object({
   limitedToScope: z.boolean(),
 });
 export type Role = z.infer<typeof roleSchema>;
+
+export const newRoleSchema = z.object({
+  name: nameSchema,
+  permissions: z
+    .array(z.enum(permissions))
+    .transform(chosen => permissions.filter(one => chosen.includes(one))),
+  limitedToScope: z.boolean().optional(),
+});
+export type NewRole = z.output<typeof newRoleSchema>;
+
+export const roleChangeSchema = newRoleSchema.partial();
+export type RoleChange = z.output<typeof roleChangeSchema>;
 
 export const reminderKinds = ['overdue', 'loadOut', 'vendorReturn'] as const;
 export type ReminderKind = (typeof reminderKinds)[number];
@@ -46,6 +59,17 @@ export const newInviteSchema = z.object({
   scopeItemIds: idListSchema.optional(),
 });
 export type NewInvite = z.output<typeof newInviteSchema>;
+
+export const memberChangeSchema = newInviteSchema
+  .pick({ roleId: true, scopeEventIds: true, scopeItemIds: true })
+  .partial();
+export type MemberChange = z.output<typeof memberChangeSchema>;
+
+export const preferencesSchema = z.object({
+  mutedReminders: z
+    .array(z.enum(reminderKinds))
+    .transform(muted => [...new Set(muted)]),
+});
 
 export const inviteSchema = z.object({
   member: memberSchema,

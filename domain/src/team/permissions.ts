@@ -53,3 +53,21 @@ export const covers = (own: Grant, other: Grant): boolean =>
 export function requireAdmin(grant: Grant): void {
   if (!isAdmin(grant)) throw refuse.forbidden('Only an Admin can do this.');
 }
+
+export function requireMayGive(own: Grant, role: Grant): void {
+  if (!covers(own, role))
+    throw refuse.forbidden('You cannot give more than your own role has.');
+}
+
+/** A role reaches people outside any one scope, so shaping roles takes a view of the whole team. */
+export const mayShapeRoles = (grant: Grant): boolean =>
+  can(grant, 'members.manage') && !grant.limitedToScope;
+
+/** `active` is what each member who has joined would have after the change. */
+export function requireAnAdmin(active: readonly Grant[]): void {
+  if (!active.some(isAdmin))
+    throw refuse.conflict(
+      'last_admin',
+      'A workspace needs an Admin. Make another member an Admin first.',
+    );
+}

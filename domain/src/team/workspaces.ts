@@ -5,6 +5,7 @@ import {
   idSchema,
   instantSchema,
   limits,
+  matchKey,
   nameSchema,
   refuse,
   timeZoneSchema,
@@ -52,3 +53,14 @@ export function requireRoomOnFreePlan(
     );
   }
 }
+
+export const workspaceDeletionSchema = z.object({
+  name: nameSchema.describe('The name of the workspace, to confirm.'),
+});
+
+/** What is wrong with a name that was typed to confirm a deletion. */
+export const confirmationProblem = (
+  typed: string,
+  name: string,
+): string | undefined =>
+  matchKey(typed) === matchKey(name) ? undefined : `Type “${name}” to confirm.`;

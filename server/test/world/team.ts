@@ -3,11 +3,17 @@ export const publicRoutes = [
   'GET /openapi.json',
   'POST /auth/login',
   'POST /auth/logout',
+  'POST /auth/magic',
+  'POST /auth/magic/verify',
   'POST /auth/refresh',
   'POST /auth/signup',
 ];
 
 export async function seed(admin) {
   const { member } = await admin.invite('Sam');
-  return { ids: { member: member.id, role: member.roleId } };
+  const role = await admin.post('/roles', {
+    name: 'Runner',
+    permissions: ['gear.view'],
+  });
+  return { ids: { member: member.id, role: role.id } };
 }

@@ -24,7 +24,12 @@ export async function up(db: Schemaless): Promise<void> {
   await createTable(
     db,
     'sessions',
-    { id: 'text', userId: 'text', createdAt: 'bigint' },
+    {
+      id: 'text',
+      userId: 'text',
+      createdAt: 'bigint',
+      mayResetUntil: 'bigint?',
+    },
     { key: ['id'], parent: { column: 'userId', table: 'users' } },
   );
   await createIndex(db, 'sessions', ['userId']);
@@ -41,6 +46,13 @@ export async function up(db: Schemaless): Promise<void> {
     { key: ['hash'], parent: { column: 'sessionId', table: 'sessions' } },
   );
   await createIndex(db, 'refreshTokens', ['sessionId']);
+
+  await createTable(
+    db,
+    'signInLinks',
+    { hash: 'text', email: 'text', expiresAt: 'bigint' },
+    { key: ['hash'] },
+  );
 
   await createTable(
     db,
@@ -79,6 +91,7 @@ export async function up(db: Schemaless): Promise<void> {
     mutedReminders: 'text',
     inviteHash: 'text?',
     inviteExpiresAt: 'bigint?',
+    invitedById: 'text?',
   });
   await createIndex(db, 'members', ['userId', 'workspaceId'], { unique: true });
   await createIndex(db, 'members', ['inviteHash'], {

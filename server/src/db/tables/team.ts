@@ -16,7 +16,14 @@ export interface TeamTables {
     emailConfirmedAt: number | null;
     createdAt: number;
   };
-  sessions: { id: string; userId: string; createdAt: number };
+  sessions: {
+    id: string;
+    userId: string;
+    createdAt: number;
+    /** A session begun with a link may set a password without the old one, until then. */
+    mayResetUntil: number | null;
+  };
+  signInLinks: { hash: string; email: string; expiresAt: number };
   refreshTokens: {
     hash: string;
     sessionId: string;
@@ -55,5 +62,7 @@ export interface TeamTables {
     mutedReminders: Json<ReminderKind[]>;
     inviteHash: string | null;
     inviteExpiresAt: number | null;
+    /** The member who was shown the invite's link. */
+    invitedById?: string | null;
   };
 }

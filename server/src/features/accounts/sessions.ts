@@ -11,6 +11,8 @@ import type { Db } from '@server/db';
 import type { Services } from '@server/spine/context';
 import { hashToken, newToken } from '@server/spine/vault';
 
+import { findMemberships } from './me';
+
 export const refreshTokenLife = 90 * DAY;
 const rotationGrace = MINUTE;
 
@@ -47,11 +49,12 @@ export async function startSession(
   services: Services,
   db: Db,
   user: User,
+  mayResetUntil: number | null = null,
 ): Promise<Session> {
   const id = newId(24);
   await db
     .insertInto('sessions')
-    .values({ id, userId: user.id, createdAt: services.now() })
+    .values({ id, userId: user.id, createdAt: services.now(), mayResetUntil })
     .execute();
   return issueTokens(services, db, user, id, 0);
 }
@@ -124,4 +127,13 @@ export async function endSession(
         .where('hash', '=', hashToken(refreshToken)),
     )
     .execute();
+}
+
+/** After sessions were ended, so that their live connections close too. */
+export async function recheckConnections(
+  { db, nudges }: Services,
+  userId: string,
+): Promise<void> {
+  for (const { workspaceId } of await findMemberships(db, userId))
+    nudges.send(workspaceId, { accessChanged: true });
 }

@@ -1,4 +1,5 @@
 import {
+  can,
   covers,
   DAY,
   type Invite,
@@ -9,35 +10,65 @@ import {
   refuse,
 } from '@gear-tracker/domain';
 
-import { insertRows, type Row, toJson } from '@server/db';
+import { type Db, insertRows, type Row, toJson } from '@server/db';
 import { findUser } from '@server/features/accounts/me';
-import { events } from '@server/features/events/collections';
-import { items } from '@server/features/gear/collections';
 import { queueMail } from '@server/features/mail/queue';
-import { findRow, findRows, updateRows } from '@server/spine/collection';
+import { presentRow, updateRows } from '@server/spine/collection';
 import type { Services, WriteContext } from '@server/spine/context';
 import { appendHistory } from '@server/spine/history';
 import { hashToken, newToken } from '@server/spine/vault';
 import { withWorkspaceLock } from '@server/spine/write';
 
-import { grantOf, members, presentMember, roles } from './collections';
+import {
+  activeGrants,
+  findGrant,
+  findManagedMember,
+  requireMayGrant,
+} from './access';
+import { grantOf, members, presentMember } from './collections';
 import { requirePlanRoom } from './plan';
 
 const inviteDays = 30;
+
+export const inviteTopic = ({
+  workspaceId,
+  id,
+}: Pick<Row<'members'>, 'workspaceId' | 'id'>): string =>
+  `invite ${workspaceId} ${id}`;
+
+const inviteColumns = (
+  { now, actor }: WriteContext,
+  token: string,
+): Pick<Row<'members'>, 'inviteHash' | 'inviteExpiresAt' | 'invitedById'> => ({
+  inviteHash: hashToken(token),
+  inviteExpiresAt: now + inviteDays * DAY,
+  invitedById: actor.memberId,
+});
+
+async function mailInvite(
+  context: WriteContext,
+  row: Row<'members'>,
+  token: string,
+): Promise<Invite> {
+  const { db, services, actor, workspace } = context;
+  // After the #, the token reaches no server's or proxy's log.
+  const link = `${services.publicUrl()}/app/join#${token}`;
+  const message = {
+    to: row.email,
+    subject: `Join ${workspace.name} on Gear Tracker`,
+    text: `${actor.displayName} invited you to ${workspace.name}.\n\nOpen this link to join:\n${link}\n\nIt works once, for ${inviteDays} days.\n`,
+  };
+  await queueMail(db, services, message, inviteTopic(row));
+  return { member: await presentRow(context, members, row), token, link };
+}
 
 export async function invite(
   context: WriteContext,
   input: NewInvite,
 ): Promise<Invite> {
-  const { db, workspaceId, rev, actor, services } = context;
+  const { db, workspaceId, rev } = context;
   const { email, roleId, scopeEventIds = [], scopeItemIds = [] } = input;
-  if (!covers(actor, grantOf(await findRow(context, roles, roleId)))) {
-    throw refuse.forbidden(
-      'You cannot give a role that has more than your own.',
-    );
-  }
-  await findRows(context, items, scopeItemIds);
-  await findRows(context, events, scopeEventIds);
+  await requireMayGrant(context, input);
   const known = await db
     .selectFrom('members')
     .select(['id', 'status'])
@@ -68,21 +99,39 @@ export async function invite(
     scopeItemIds: toJson(scopeItemIds),
     status: 'invited',
     mutedReminders: toJson([]),
-    inviteHash: hashToken(token),
-    inviteExpiresAt: context.now + inviteDays * DAY,
+    ...inviteColumns(context, token),
   };
   await (known
     ? updateRows(context, members.kind, [row.id], row)
     : insertRows(db, 'members', [row]));
+  return mailInvite(context, row, token);
+}
 
-  // After the #, the token reaches no server's or proxy's log.
-  const link = `${services.publicUrl()}/app/join#${token}`;
-  await queueMail(db, services, {
-    to: email,
-    subject: `Join ${context.workspace.name} on Gear Tracker`,
-    text: `${actor.displayName} invited you to ${context.workspace.name}.\n\nOpen this link to join:\n${link}\n\nIt works once, for ${inviteDays} days.\n`,
-  });
-  return { member: presentMember(row), token, link };
+/** The earlier link stops working. */
+export async function resendInvite(
+  context: WriteContext,
+  memberId: string,
+): Promise<Invite> {
+  const row = await findManagedMember(context, memberId);
+  if (row.status !== 'invited')
+    throw refuse.conflict('not_invited', 'This invite is no longer open.');
+  const token = newToken();
+  await updateRows(context, 'members', [row.id], inviteColumns(context, token));
+  return mailInvite(context, row, token);
+}
+
+/** Whoever sent an invite saw its link, so it must not lead past what they may give today. */
+async function senderMayStillGive(
+  db: Db,
+  { workspaceId, invitedById, roleId }: Row<'members'>,
+): Promise<boolean> {
+  const sender = await activeGrants(db, workspaceId)
+    .where('members.id', '=', invitedById ?? '')
+    .executeTakeFirst();
+  if (!sender) return false;
+  const own = grantOf(sender);
+  const role = await findGrant({ db, workspaceId }, roleId);
+  return can(own, 'members.manage') && covers(own, role);
 }
 
 export async function acceptInvite(
@@ -114,6 +163,7 @@ export async function acceptInvite(
         return invited;
       if (invited?.status !== 'invited' || (invited.inviteExpiresAt ?? 0) < now)
         throw spent;
+      if (!(await senderMayStillGive(db, invited))) throw spent;
 
       const earlier = await db
         .selectFrom('members')
