@@ -6,6 +6,7 @@ import * as z from 'zod';
 import {
   nameSchema,
   refuse,
+  type SignInLinkSent,
   signInSchema,
   signUpSchema,
 } from '@gear-tracker/domain';
@@ -18,7 +19,7 @@ import { isOurServer } from '@app/store/api/isOurServer';
 
 import { type Submission, useSubmission } from './useSubmission';
 
-export type Mode = 'signIn' | 'signUp';
+export type Mode = 'signIn' | 'signUp' | 'link';
 
 const server = z
   .string()
@@ -27,18 +28,27 @@ const server = z
     'Enter your server’s address, such as gear.example.com.',
   );
 
-// One shape for both modes, so that switching keeps what was typed.
+// One shape for all modes, so that switching keeps what was typed.
 const schemas = {
   signIn: signInSchema.extend({ server, displayName: z.string() }),
   signUp: signUpSchema.extend({ server, displayName: nameSchema }),
+  link: signInSchema.extend({
+    server,
+    displayName: z.string(),
+    password: z.string(),
+  }),
 };
 type Credentials = z.output<typeof schemas.signIn>;
+
+export interface MailedLink extends SignInLinkSent {
+  email: string;
+}
 
 async function enter(
   account: Account,
   mode: Mode,
   { server: typed, displayName, ...credentials }: Credentials,
-): Promise<void> {
+): Promise<MailedLink | void> {
   const pasted = readInviteLink(typed);
   const serverUrl =
     host.fixedServerUrl ?? pasted?.serverUrl ?? readServerUrl(typed) ?? '';
@@ -48,6 +58,15 @@ async function enter(
       `No Gear Tracker server answered at ${serverUrl}. Check the address and your connection.`,
     );
   const invite = pasted ?? account.state.invite;
+  if (mode === 'link') {
+    const { email } = credentials;
+    const sent = await account.clientFor(serverUrl).callOpen<SignInLinkSent>({
+      method: 'POST',
+      url: '/auth/magic',
+      body: { email },
+    });
+    return { ...sent, email };
+  }
   await account.signIn(
     mode === 'signUp'
       ? { url: '/auth/signup', body: { ...credentials, displayName } }
@@ -59,6 +78,7 @@ async function enter(
 
 export function useCredentialsForm(
   mode: Mode,
+  onMailed: (link: MailedLink) => void,
 ): Submission & { form: UseFormReturn<Credentials> } {
   const account = useAccount();
   const { invite, serverUrl, lastEmail } = account.state;
@@ -76,6 +96,11 @@ export function useCredentialsForm(
   }, [form, invite]);
   return {
     form,
-    ...useSubmission(submitter(form, values => enter(account, mode, values))),
+    ...useSubmission(
+      submitter(form, async values => {
+        const mailed = await enter(account, mode, values);
+        if (mailed) onMailed(mailed);
+      }),
+    ),
   };
 }

@@ -20,7 +20,7 @@ import {
   Unreachable,
 } from '../api/client';
 import { eraseReplica, openReplica, type Replica } from '../replica';
-import type { InviteLink } from './addresses';
+import type { InviteLink, TokenLink } from './addresses';
 
 /** Stored on the device, so that the app opens signed in without a network. */
 export interface AccountState {
@@ -35,6 +35,8 @@ export interface AccountState {
   mayResume: boolean;
   /** Opened, and not yet accepted or declined. It is a secret, so it is not stored. */
   invite: InviteLink | null;
+  /** Opened, and not yet used or declined. Not stored either. */
+  signInLink: TokenLink | null;
 }
 
 const storageKey = 'account';
@@ -50,6 +52,7 @@ const slice = createSlice({
     notice: null,
     mayResume: true,
     invite: null,
+    signInLink: null,
   } as AccountState,
   reducers: {
     changed: (state, { payload }: PayloadAction<Partial<AccountState>>) =>
@@ -115,7 +118,7 @@ export class Account {
     return this.clientFor(this.state.serverUrl ?? '');
   }
 
-  private clientFor(serverUrl: string): ApiClient {
+  clientFor(serverUrl: string): ApiClient {
     if (this.client?.serverUrl !== serverUrl) {
       this.client = createApiClient({
         serverUrl,
@@ -137,7 +140,13 @@ export class Account {
   async change(change: Partial<AccountState>): Promise<void> {
     this.store.dispatch(slice.actions.changed(change));
     await this.device.write({
-      put: { [storageKey]: JSON.stringify({ ...this.state, invite: null }) },
+      put: {
+        [storageKey]: JSON.stringify({
+          ...this.state,
+          invite: null,
+          signInLink: null,
+        }),
+      },
     });
   }
 
@@ -150,6 +159,9 @@ export class Account {
     const api = this.clientFor(serverUrl);
     const session = await api.callOpen<SignedIn>({ method: 'POST', ...call });
     if (!session.accessToken) throw new Unreachable();
+    const { me, serverUrl: present } = this.state;
+    if (me && (me.user.id !== session.user.id || serverUrl !== present))
+      await this.forgetUser();
     await api.adopt(session);
     // Only now, so that one server's tokens are never stored beside another's address.
     await this.change({ serverUrl, invite, notice: null, mayResume: true });
@@ -198,6 +210,10 @@ export class Account {
   }
 
   async signOut(): Promise<void> {
+    await Promise.all([this.forgetUser(), this.api.signOut().catch(() => {})]);
+  }
+
+  private async forgetUser(): Promise<void> {
     const before = this.state;
     await this.change({
       me: null,
@@ -206,10 +222,7 @@ export class Account {
       mayResume: false,
     });
     host.tellOtherTabs(signedOutMessage);
-    await Promise.all([
-      this.erase(before, before.me?.memberships ?? []),
-      this.api.signOut().catch(() => {}),
-    ]);
+    await this.erase(before, before.me?.memberships ?? []);
   }
 
   async openWorkspace({

@@ -1,9 +1,12 @@
 // Patterns, not `URL`: React Native's own `URL` neither validates nor reads other schemes.
 
-export interface InviteLink {
+export interface TokenLink {
   token: string;
   /** Null when only the token was given. */
   serverUrl: string | null;
+}
+
+export interface InviteLink extends TokenLink {
   /** The user has chosen to join with their present account, so nothing more is asked. */
   agreed?: boolean;
 }
@@ -12,9 +15,12 @@ const address =
   /^(?:(https?):\/\/)?([a-z\d][\w.-]*|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#]\S*)?$/;
 const localHost =
   /^([\w-]+|.+\.local|(10|127|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2,3})$/;
-const webInvite = /^(\S+)\/app\/join\/?(?:\?[^#\s]*)?#([\w-]+)$/;
-const phoneInvite =
-  /^geartracker:\/\/join\/?(?:\?server=([^&#\s]+)[^#\s]*)?#([\w-]+)$/;
+const webLink = (path: string): RegExp =>
+  new RegExp(`^(\\S+)/app/${path}/?(?:\\?[^#\\s]*)?#([\\w-]+)$`);
+const phoneLink = (path: string): RegExp =>
+  new RegExp(
+    `^geartracker://${path}/?(?:\\?server=([^&#\\s]+)[^#\\s]*)?#([\\w-]+)$`,
+  );
 const bareToken = /^[\w-]{20,200}$/;
 
 /** The origin of a typed address. Without a scheme it is HTTPS, unless the host is on the local network. */
@@ -27,10 +33,10 @@ export function readServerUrl(text: string): string | null {
   return `${scheme}://${name}${port === usualPort ? '' : port}`;
 }
 
-export function readInviteLink(text: string): InviteLink | null {
+function readLink(path: string, text: string): TokenLink | null {
   const link = text.trim();
   const [, server, token] =
-    webInvite.exec(link) ?? phoneInvite.exec(link) ?? [];
+    webLink(path).exec(link) ?? phoneLink(path).exec(link) ?? [];
   if (!token) return null;
   if (!server) return { token, serverUrl: null };
   try {
@@ -40,6 +46,12 @@ export function readInviteLink(text: string): InviteLink | null {
     return null;
   }
 }
+
+export const readInviteLink = (text: string): InviteLink | null =>
+  readLink('join', text);
+
+export const readSignInLink = (text: string): TokenLink | null =>
+  readLink('magic', text);
 
 export const readPastedInvite = (text: string): InviteLink | null =>
   bareToken.test(text.trim())

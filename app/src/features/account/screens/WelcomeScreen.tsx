@@ -7,23 +7,37 @@ import { useAccount, useAccountState } from '@app/store';
 import { EntrancePage } from '../components/EntrancePage';
 import { SubmitButton } from '../components/SubmitButton';
 import { closeInvite } from '../invites';
-import { type Mode, useCredentialsForm } from '../useCredentialsForm';
+import {
+  type MailedLink,
+  type Mode,
+  useCredentialsForm,
+} from '../useCredentialsForm';
+import { LinkMailedScreen } from './LinkMailedScreen';
+
+const submitLabels: Record<Mode, string> = {
+  signIn: 'Sign in',
+  signUp: 'Create account',
+  link: 'Send link',
+};
 
 export function WelcomeScreen(): ReactElement {
   const account = useAccount();
   const { invite, lastEmail } = useAccountState();
   const [chosen, setMode] = useState<Mode>();
   const mode = chosen ?? (invite && !lastEmail ? 'signUp' : 'signIn');
-  const { form, ...submission } = useCredentialsForm(mode);
+  const [mailed, setMailed] = useState<MailedLink>();
+  const { form, ...submission } = useCredentialsForm(mode, setMailed);
   const isNew = mode === 'signUp';
   const field = { control: form.control, onSubmit: submission.submit };
 
-  function switchMode(): void {
+  function switchTo(next: Mode): void {
     form.clearErrors();
     submission.forgetFailure();
-    setMode(isNew ? 'signIn' : 'signUp');
+    setMode(next);
   }
 
+  if (mailed)
+    return <LinkMailedScreen {...mailed} onBack={() => setMailed(undefined)} />;
   return (
     <EntrancePage
       title="Gear Tracker"
@@ -37,7 +51,13 @@ export function WelcomeScreen(): ReactElement {
           onDismiss={() => void closeInvite(account)}
         />
       )}
-      <Section>
+      <Section
+        footer={
+          mode === 'link'
+            ? 'We mail you a link that signs you in and lets you choose a new password.'
+            : undefined
+        }
+      >
         {!host.fixedServerUrl && (
           <FormText
             {...field}
@@ -67,27 +87,36 @@ export function WelcomeScreen(): ReactElement {
           keyboard="email"
           autoComplete="username"
         />
-        <FormText
-          {...field}
-          name="password"
-          label="Password"
-          placeholder={isNew ? 'At least 8 characters' : 'Your password'}
-          secure
-          autoComplete={isNew ? 'new-password' : 'current-password'}
-          enterKeyHint="go"
-        />
+        {mode !== 'link' && (
+          <FormText
+            {...field}
+            name="password"
+            label="Password"
+            placeholder={isNew ? 'At least 8 characters' : 'Your password'}
+            secure
+            autoComplete={isNew ? 'new-password' : 'current-password'}
+            enterKeyHint="go"
+          />
+        )}
       </Section>
       <Stack gap="sm">
-        <SubmitButton
-          label={isNew ? 'Create account' : 'Sign in'}
-          submission={submission}
-        />
+        <SubmitButton label={submitLabels[mode]} submission={submission} />
         <Button
           variant="plain"
           label={isNew ? 'I have an account' : 'New here? Sign up'}
           disabled={submission.busy}
-          onPress={switchMode}
+          onPress={() => switchTo(isNew ? 'signIn' : 'signUp')}
         />
+        {!isNew && (
+          <Button
+            variant="plain"
+            label={
+              mode === 'link' ? 'Use my password' : 'No password, or forgot it?'
+            }
+            disabled={submission.busy}
+            onPress={() => switchTo(mode === 'link' ? 'signIn' : 'link')}
+          />
+        )}
       </Stack>
     </EntrancePage>
   );

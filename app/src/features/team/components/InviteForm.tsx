@@ -1,21 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
-import { covers, type Invite, newInviteSchema } from '@gear-tracker/domain';
+import { type Invite, newInviteSchema } from '@gear-tracker/domain';
 
-import { FormPage, FormPicker, FormText, Section } from '@app/components';
+import { FormPage, FormText, Section } from '@app/components';
 import { submitter } from '@app/features/common/submit';
 import { useSave } from '@app/features/common/useSave';
-import { selectActor, sortedBy, useSelect } from '@app/store';
 
-const roleSummaries: Record<string, string> = {
-  Admin: 'Everything, members included',
-  'Gear manager': 'Edits gear and checks it out to anyone',
-  Producer: 'Plans events and takes gear',
-  Crew: 'Sees all gear and takes it',
-  Freelancer: 'Sees only what they are given',
-};
+import { useGivableRoles } from '../roles';
+import { AccessFields } from './AccessFields';
 
 export function InviteForm({
   onInvited,
@@ -23,17 +17,15 @@ export function InviteForm({
   onInvited(invite: Invite): void;
 }): ReactElement {
   const save = useSave();
-  const actor = useSelect(selectActor);
-  const allRoles = useSelect(state => state.records.roles);
-  const roles = sortedBy(allRoles.values(), role => role.name).filter(role =>
-    covers(actor, role),
-  );
+  const roles = useGivableRoles();
   const form = useForm({
     resolver: zodResolver(newInviteSchema),
     defaultValues: {
       email: '',
       displayName: '',
       roleId: (roles.find(role => role.name === 'Crew') ?? roles[0])?.id ?? '',
+      scopeEventIds: [],
+      scopeItemIds: [],
     },
   });
   const invite = submitter(form, async values =>
@@ -65,17 +57,10 @@ export function InviteForm({
           autoComplete="off"
           autoCorrect={false}
         />
-        <FormPicker
-          control={form.control}
-          name="roleId"
-          label="Role"
-          options={roles.map(({ id, name, builtin }) => ({
-            id,
-            title: name,
-            subtitle: builtin ? roleSummaries[name] : undefined,
-          }))}
-        />
       </Section>
+      <FormProvider {...form}>
+        <AccessFields />
+      </FormProvider>
     </FormPage>
   );
 }

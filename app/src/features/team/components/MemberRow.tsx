@@ -4,9 +4,9 @@ import type { Member } from '@gear-tracker/domain';
 
 import { Avatar, Badge, Row } from '@app/components';
 import { useGo } from '@app/navigation/routes';
-import { useSelect } from '@app/store';
+import { useCan, useSelect } from '@app/store';
 
-const badges = {
+export const statusBadges = {
   active: { label: 'Active', tone: 'success' },
   invited: { label: 'Invited', tone: 'warning' },
   revoked: { label: 'Revoked', tone: 'neutral' },
@@ -16,13 +16,14 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
   const go = useGo();
   const role = useSelect(state => state.records.roles.get(member.roleId ?? ''));
   const isMe = useSelect(state => state.identity.memberId === member.id);
+  const screen = useCan('members.manage') ? 'Member' : 'MemberHistory';
   return (
     <Row
       title={isMe ? `${member.displayName} (you)` : member.displayName}
       subtitle={role?.name}
       leading={<Avatar name={member.displayName} />}
-      trailing={<Badge {...badges[member.status]} />}
-      onPress={() => go.navigate('MemberHistory', { id: member.id })}
+      trailing={<Badge {...statusBadges[member.status]} />}
+      onPress={() => go.navigate(screen, { id: member.id })}
     />
   );
 }

@@ -2,24 +2,15 @@ import { type ReactElement, useState } from 'react';
 
 import type { Invite } from '@gear-tracker/domain';
 
-import { EmptyState, Page } from '@app/components';
 import { useCan } from '@app/store';
 
 import { InviteForm } from '../components/InviteForm';
 import { InviteReady } from '../components/InviteReady';
+import { LockedPage } from '../components/LockedPage';
 
 export function InviteScreen(): ReactElement {
   const [invite, setInvite] = useState<Invite>();
-  if (!useCan('members.manage'))
-    return (
-      <Page title="Invite someone">
-        <EmptyState
-          icon="lock"
-          title="Your role cannot invite"
-          message="Ask an Admin to send the invite."
-        />
-      </Page>
-    );
+  if (!useCan('members.manage')) return <LockedPage title="Invite someone" />;
   return invite ? (
     <InviteReady invite={invite} />
   ) : (
