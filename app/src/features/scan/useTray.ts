@@ -7,6 +7,7 @@ import {
   judgePick,
   pickKey,
   planTray,
+  type ProductionEvent,
   type Tray,
   type TrayLine,
   trayWithout,
@@ -32,9 +33,14 @@ export interface TrayActions {
   loosen(line: TrayLine, itemIds: readonly string[]): void;
   note(itemId: string, findings: Findings): void;
   toggleNotBack(itemId: string): void;
-  choose(choice: Partial<Pick<Tray, 'holderId' | 'due' | 'eventId'>>): void;
+  choose(choice: Partial<Pick<Tray, 'holderId' | 'due'>>): void;
+  /** Scans against the event, with its end as the due time. It stays chosen from one batch to the next. */
+  chooseEvent(event: ProductionEvent | null): void;
   clear(): void;
 }
+
+const eventTerms = ({ eventId, due }: Tray): Partial<Tray> =>
+  eventId ? { eventId, due } : {};
 
 function trayActions({ store, memory, now }: Replica): TrayActions {
   const current = (): Tray => ({
@@ -75,13 +81,14 @@ function trayActions({ store, memory, now }: Replica): TrayActions {
         );
     },
     remove: lines =>
-      change(tray =>
-        trayWithout(
+      change(tray => ({
+        ...trayWithout(
           tray,
           lines.map(({ pick }) => pick),
           lines.flatMap(({ items }) => items.map(({ id }) => id)),
         ),
-      ),
+        ...eventTerms(tray),
+      })),
     loosen: ({ pick }, itemIds) =>
       change(({ picks }) => ({
         picks: [
@@ -100,7 +107,12 @@ function trayActions({ store, memory, now }: Replica): TrayActions {
           : [...notBack, itemId],
       })),
     choose: choice => change(() => choice),
-    clear: () => memory.set(storedTray, emptyTray),
+    chooseEvent: event =>
+      change(() => ({
+        eventId: event?.id ?? null,
+        due: event ? Date.parse(event.end) : emptyTray.due,
+      })),
+    clear: () => change(tray => ({ ...emptyTray, ...eventTerms(tray) })),
   };
 }
 

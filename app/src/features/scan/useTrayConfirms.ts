@@ -17,7 +17,7 @@ import {
 } from '@app/store';
 
 import { recentHolders, withRecentHolder } from './recentHolders';
-import { dueTimeOf, selectTray } from './trayState';
+import { dueTimeOf, loanTermsOf, selectTray } from './trayState';
 import { useTray } from './useTray';
 
 export interface TrayConfirm {
@@ -31,7 +31,7 @@ export type TrayConfirms = Partial<
 
 /** The buttons that the tray's contents call for. Each makes one write. */
 export function useTrayConfirms(lines: readonly TrayLine[]): TrayConfirms {
-  const { custody, memory, memberId, now } = useReplica();
+  const { custody, memory, memberId, now, store } = useReplica();
   const { remove } = useTray();
   const confirm = useConfirm();
   const askOverride = useOverride();
@@ -61,7 +61,8 @@ export function useTrayConfirms(lines: readonly TrayLine[]): TrayConfirms {
         : [],
     );
     async function run(): Promise<void> {
-      const dueAt = dueTimeOf(tray, now());
+      const terms = loanTermsOf(store.getState(), now());
+      const dueAt = dueTimeOf(terms, now());
       const answer = await askOverride(
         out.flatMap(line => line.blockers),
         'Check out anyway',
@@ -79,7 +80,7 @@ export function useTrayConfirms(lines: readonly TrayLine[]): TrayConfirms {
             kits,
             holderMemberId,
             dueAt,
-            eventId: tray.eventId,
+            eventId: terms.eventId,
             ...answer,
           }),
         {

@@ -10,6 +10,8 @@ import { selectItems, selectWorkspace, useCan, useSelect } from '@app/store';
 
 import { Counts } from '../components/Counts';
 import { MyGear } from '../components/MyGear';
+import { MyTasks } from '../components/MyTasks';
+import { TodaysEvents } from '../components/TodaysEvents';
 
 function HomeTab(): ReactElement {
   const go = useGo();
@@ -37,6 +39,8 @@ function HomeTab(): ReactElement {
       </Inline>
       <Counts />
       <ReminderOffer />
+      <TodaysEvents />
+      <MyTasks />
       <MyGear />
       {isEmpty && mayAdd && (
         <EmptyState

@@ -13,7 +13,7 @@ import {
 } from '@app/store';
 
 import { holderChoices, recentHolders } from '../recentHolders';
-import { dueTimeOf, selectTray } from '../trayState';
+import { dueTimeOf, loanTermsOf, selectTray } from '../trayState';
 import { useTray } from '../useTray';
 
 export function HolderChips(): ReactElement | null {
@@ -62,7 +62,7 @@ export function DueChips(): ReactElement {
   const replica = useReplica();
   const tray = useTray();
   const now = useNow();
-  const due = useSelect(state => selectTray(state).due);
+  const due = useSelect(state => loanTermsOf(state, now).due);
   const [picking, setPicking] = useState(false);
   const isChosen = typeof due === 'number';
   return (

@@ -7,13 +7,16 @@ import { Button, Stack, Text, useDialogs } from '@app/components';
 import { SyncIndicator } from '@app/features/sync/components/SyncIndicator';
 import { sizes, space } from '@app/theme';
 
+import { useLoadOut } from '../useLoadOut';
 import { useTray, useTrayLines } from '../useTray';
+import { EventBar } from './EventBar';
 import { TrayFooter } from './TrayFooter';
 import { TrayList } from './TrayList';
 
 /** What has been scanned, and the one tap that records it. `compact` leaves room for the keyboard. */
 export function TrayPanel({ compact }: { compact: boolean }): ReactElement {
   const lines = useTrayLines();
+  const progress = useLoadOut(lines);
   const tray = useTray();
   const { confirm } = useDialogs();
   const count = unique(
@@ -46,8 +49,9 @@ export function TrayPanel({ compact }: { compact: boolean }): ReactElement {
               <Button variant="plain" label="Clear" onPress={clear} />
             )}
           </View>
+          <EventBar progress={progress} />
           <Stack grow>
-            <TrayList lines={lines} />
+            <TrayList lines={lines} progress={progress} />
           </Stack>
         </>
       )}
