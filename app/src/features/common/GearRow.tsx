@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Row, type RowProps } from '@app/components';
+import { Thumbnail } from '@app/features/photos/Thumbnail';
 import { holderName, useGear, useNow, useSelect } from '@app/store';
 
 import { StatusBadge, UnsyncedBadge } from './badges';
@@ -19,9 +20,16 @@ export function GearRow({
   const now = useNow();
   if (!gear) return null;
   const { item, checkout, unsynced } = gear;
+  const [photoKey] = item.photoKeys;
   return (
     <Row
-      leading={<CategoryPicture category={item.category} size={pictureSize} />}
+      leading={
+        photoKey ? (
+          <Thumbnail photoKey={photoKey} size={pictureSize} />
+        ) : (
+          <CategoryPicture category={item.category} size={pictureSize} />
+        )
+      }
       title={item.name}
       subtitle={
         checkout

@@ -53,5 +53,6 @@ export const itemFormValues = (item: Partial<Item>): ItemFormValues => ({
   ownership:
     item.ownership === 'borrowed' ? undefined : (item.ownership ?? 'owned'),
   rentalReturnDate: item.rentalReturnDate ?? null,
+  photoKeys: item.photoKeys ?? [],
   catalogRef: item.catalogRef ?? null,
 });

@@ -2,12 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import {
-  conditions,
-  type Findings,
-  findingsSchema,
-  itemTitle,
-} from '@gear-tracker/domain';
+import { type Findings, findingsSchema, itemTitle } from '@gear-tracker/domain';
 
 import {
   FormPage,
@@ -16,8 +11,8 @@ import {
   Section,
   Segmented,
 } from '@app/components';
+import { conditionOptions } from '@app/features/common/conditionOptions';
 import { submitter } from '@app/features/common/submit';
-import { capitalized } from '@app/features/common/time';
 import { PhotoField } from '@app/features/photos/PhotoField';
 import { selectTray } from '@app/features/scan/trayState';
 import { useTray } from '@app/features/scan/useTray';
@@ -27,7 +22,6 @@ import { useGear, useReplica, useSelect } from '@app/store';
 import { useConfirm } from '../useConfirm';
 import { useLoanActions } from '../useLoanActions';
 
-const conditionOptions = conditions.map(id => ({ id, title: capitalized(id) }));
 const saveLabels = { tray: 'Done', checkIn: 'Check in', report: 'Save' };
 
 export function FindingsScreen({

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 
 import { FormPicker, FormText, Section } from '@app/components';
 import { conditionOptions } from '@app/features/common/conditionOptions';
+import { PhotoField } from '@app/features/photos/PhotoField';
 
 import type { ItemForm } from '../itemForm';
 import { CatalogRow } from './CatalogRow';
@@ -45,6 +47,13 @@ export function ItemFields({ form, isNew }: Props): ReactElement {
         <CategoryField control={control} />
         <LocationField control={control} />
       </Section>
+      <Controller
+        control={control}
+        name="photoKeys"
+        render={({ field }) => (
+          <PhotoField value={field.value} onChange={field.onChange} />
+        )}
+      />
       <Section title="Details">
         <FormText
           control={control}

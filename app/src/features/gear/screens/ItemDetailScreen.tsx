@@ -9,6 +9,7 @@ import { OwnershipBadge } from '@app/features/common/OwnershipBadge';
 import { ItemCustody } from '@app/features/custody/components/ItemCustody';
 import { LatestHistory } from '@app/features/history/components/LatestHistory';
 import { ItemKit } from '@app/features/kits/components/ItemKit';
+import { PhotoStrip } from '@app/features/photos/PhotoStrip';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useCan, useGear, useNow } from '@app/store';
 
@@ -44,6 +45,7 @@ export function ItemDetailScreen({
         </Inline>
       }
     >
+      <PhotoStrip photoKeys={item.photoKeys} />
       <ItemCustody itemId={id} />
       <LabelSection
         payload={item.qrPayload}

@@ -40,7 +40,7 @@ function ItemForm({
     resolver: zodResolver(itemFormSchema),
     defaultValues: itemFormValues(item ?? { assetTag, currency }),
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields, defaultValues } = form.formState;
   const another = useAddAnother(form);
 
   const submit = submitter(form, async values => {
@@ -49,7 +49,12 @@ function ItemForm({
         await save(
           'PATCH',
           `/items/${item.id}`,
-          changedFields(values, dirtyFields),
+          changedFields(values, {
+            ...dirtyFields,
+            // The form's own mark for a list can be set when nothing in it changed.
+            photoKeys:
+              String(values.photoKeys) !== String(defaultValues?.photoKeys),
+          }),
         );
       return navigation.goBack();
     }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { HistoryAction, HistoryEntry } from '@gear-tracker/domain';
 
 import { Badge, type Hue, type IconName, Row } from '@app/components';
+import { PhotoStrip } from '@app/features/photos/PhotoStrip';
 import { useNow } from '@app/store';
 
 import { tellEntry } from '../wording';
@@ -35,14 +36,17 @@ export function HistoryRow({ entry, namesGear = false }: Props): ReactElement {
     entry.overrode && 'Overrode a reservation',
   ].flatMap(flag => flag || []);
   return (
-    <Row
-      {...looks[entry.action]}
-      title={sentence}
-      subtitle={lines.join('\n')}
-      badges={
-        flags.length > 0 &&
-        flags.map(flag => <Badge key={flag} label={flag} tone="warning" />)
-      }
-    />
+    <>
+      <Row
+        {...looks[entry.action]}
+        title={sentence}
+        subtitle={lines.join('\n')}
+        badges={
+          flags.length > 0 &&
+          flags.map(flag => <Badge key={flag} label={flag} tone="warning" />)
+        }
+      />
+      <PhotoStrip padded photoKeys={entry.photoKeys ?? []} />
+    </>
   );
 }
