@@ -1,1 +1,5 @@
+export * from './cells';
+export * from './columns';
+export * from './contract';
 export * from './csv';
+export * from './gearRows';

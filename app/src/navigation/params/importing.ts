@@ -1,1 +1,1 @@
-export type ImportingRoutes = Record<never, never>;
+export type ImportingRoutes = { Import: undefined };
