@@ -13,11 +13,11 @@ export const permissionWords: Record<
 > = {
   'gear.view': {
     title: 'Use gear',
-    subtitle: 'See it, take it and bring it back',
+    subtitle: 'See, take and return it',
   },
   'gear.edit': {
     title: 'Edit gear',
-    subtitle: 'Items, kits, repairs and sharing',
+    subtitle: 'Items, kits and repairs',
   },
   'checkout.any': {
     title: 'Any checkout',
@@ -33,7 +33,7 @@ export const permissionWords: Record<
   },
   'members.manage': {
     title: 'Run the team',
-    subtitle: 'Invites, members and roles',
+    subtitle: 'Invites, roles and scopes',
   },
   'integrations.manage': {
     title: 'Link tools',
