@@ -7,6 +7,7 @@ import { GonePage } from '@app/features/common/GonePage';
 import { LabelSection } from '@app/features/common/LabelSection';
 import { OwnershipBadge } from '@app/features/common/OwnershipBadge';
 import { ItemCustody } from '@app/features/custody/components/ItemCustody';
+import { ItemReservations } from '@app/features/events/components/ItemReservations';
 import { LatestHistory } from '@app/features/history/components/LatestHistory';
 import { ItemKit } from '@app/features/kits/components/ItemKit';
 import { PhotoStrip } from '@app/features/photos/PhotoStrip';
@@ -47,6 +48,7 @@ export function ItemDetailScreen({
     >
       <PhotoStrip photoKeys={item.photoKeys} />
       <ItemCustody itemId={id} />
+      <ItemReservations itemId={id} />
       <LabelSection
         payload={item.qrPayload}
         caption={item.assetTag}
