@@ -3,6 +3,7 @@ import { button, heldBy, openTab, shown } from './support/app';
 import { ServerProcess } from './support/server';
 import {
   expect,
+  inHours,
   newEmail,
   newWorkspace,
   password,
@@ -74,6 +75,39 @@ test('a freelancer joins from the mail, scans out their one item, and is revoked
   await openTab(desk, 'Who has what');
   await heldBy(desk, a1, 'Fay').click();
   await expect.poll(() => alex.statusOf(a1)).toBe('available');
+});
+
+test('a scope of one event shows its gear, and loses it with the event', async ({
+  mailing,
+  device,
+}) => {
+  const alex = await newWorkspace(mailing.url);
+  const [a1, a2] = [await alex.addItem('A1'), await alex.addItem('A2')];
+  const event = await alex.post('/events', {
+    name: 'Harbour',
+    start: inHours(48),
+    end: inHours(56),
+  });
+  await alex.post(`/events/${event.id}/reservations`, { itemIds: [a1.id] });
+  const fay = await alex.addColleague('Fay', 'Freelancer');
+  const { page } = await device(fay);
+  await openTab(page, 'Gear');
+  const { page: desk } = await device(alex, {
+    path: `/app/members/${fay.memberId}`,
+  });
+
+  async function toggleEvent() {
+    await button(desk, 'Change role or scope').click();
+    await button(desk, /^Events:/).click();
+    await desk.getByRole('checkbox', { name: /^Harbour/ }).click();
+    await button(desk, /^Done/).click();
+    await button(desk, 'Save').click();
+  }
+  await toggleEvent();
+  await expect(shown(page, a1.name)).toBeVisible();
+  await expect(page.getByText(a2.name)).toHaveCount(0);
+  await toggleEvent();
+  await expect(page.getByText(a1.name)).toHaveCount(0);
 });
 
 test('a mailed link resets a password, which Settings can change again', async ({

@@ -109,3 +109,24 @@ test('a server that a link names is sent nothing until the user signs in there',
   await waitFor(() => expect(own.asked).toContain('/auth/logout'), patient);
   expect(named.asked).toEqual([]);
 });
+
+test('a sign-in link names its server, and is spent only on a tap', async () => {
+  const { address, asked } = await serve({
+    ...ours,
+    '/auth/magic/verify': ours['/auth/login'],
+  });
+  const account = await launch();
+  const server = `http://${address}`;
+  await openLink(
+    `geartracker://magic?server=${encodeURIComponent(server)}#abc`,
+  );
+  expect(screen.getByText(server, { exact: false })).toBeTruthy();
+  expect(asked).toEqual([]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Not now' }, patient),
+  );
+  await screen.findByText('North', {}, patient);
+  expect(account.state.serverUrl).toBe(server);
+});

@@ -35,7 +35,7 @@ export function LinkMailedScreen({
       lead={
         mailIsSetUp
           ? `A link is on its way to ${email}. It works once, for ${signInLinkMinutes} minutes.`
-          : `Nothing was sent. Whoever runs this server finds your link in its log. It works for ${signInLinkMinutes} minutes.`
+          : `Nothing was sent. Whoever runs this server finds your link in its mail folder. It works for ${signInLinkMinutes} minutes.`
       }
     >
       <Section>
