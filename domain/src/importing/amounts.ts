@@ -5,6 +5,8 @@ import { type Cell, CellProblem, cellText, quotedCell } from './cells';
 
 const signedAmount = /^([\p{L}\p{Sc}]{0,4})\s*(.*?)\s*([\p{L}\p{Sc}]{0,4})$/u;
 
+const exponentForm = /^\d(\.\d{1,20})?e[+-]?\d\d?$/i;
+
 const usualCurrencies: Record<string, string> = {
   $: 'USD',
   US$: 'USD',
@@ -59,7 +61,9 @@ export function readAmount(
   cell: Cell,
   decimalMarks: ReadonlySet<string>,
 ): Amount {
-  const text = typeof cell === 'number' ? Big(cell).toFixed(2) : cellText(cell);
+  const written = cellText(cell).normalize('NFKC');
+  const isComputed = typeof cell === 'number' || exponentForm.test(written);
+  const text = isComputed ? Big(written).toFixed(2) : written;
   const [, before = '', figure = '', after = ''] =
     (text.length <= 40 && signedAmount.exec(text)) || [];
   const mark = /^\d+([.,])\d{3}$/.exec(figure)?.[1];

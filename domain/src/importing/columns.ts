@@ -55,10 +55,15 @@ export interface HeaderGuess {
 /** The row that names the most fields or, where none names any, the first of the fullest. */
 export function findHeader(rows: readonly SheetRow[]): HeaderGuess {
   const top = rows.slice(0, headerSearchRows);
-  const knowns = top.map(row => guessMapping(row).filter(Boolean).length);
+  const widths = top.map(({ cells }) => cells.filter(cellText).length);
+  const knowns = top.map((row, at) => {
+    const count = guessMapping(row).filter(Boolean).length;
+    const width = Math.max(2, widths[at] ?? 0);
+    // Under a header in another language, one cell of gear may well say "Equipment".
+    const isInTable = widths.slice(0, at).some(above => above >= width);
+    return count === 1 && isInTable ? 0 : count;
+  });
   const known = Math.max(0, ...knowns);
-  const scores = known
-    ? knowns
-    : top.map(({ cells }) => cells.filter(cellText).length);
+  const scores = known ? knowns : widths;
   return { index: Math.max(0, scores.indexOf(Math.max(...scores))), known };
 }

@@ -20,6 +20,16 @@ test.each([
   ]);
 });
 
+test('passes over ruled lines, repeated headers and totals', () => {
+  const rows = ['name|cost', '---|-', 'FX6|5', 'name|cost', 'Total|5', '```'];
+  expect(read(rows)).toMatchObject({ lines: [{ row: 3 }], errors: [] });
+});
+
+test('does not take a row of gear for an unknown header', () => {
+  const { columns } = read(['Nom|Genre', 'FX6|Caméra', 'Pied|Equipment']);
+  expect(columns).toMatchObject([{ header: 'Nom' }, { header: 'Genre' }]);
+});
+
 test('follows a mapping that is given', () => {
   const columns = ['assetTag', null, 'name'];
   expect(read(['a|b|c', 'A1|x|FX6'], { columns }).lines).toEqual([
@@ -32,6 +42,8 @@ test.each([
   ['$1,200', '1200', 'CAD'],
   ["CHF 1'200.-", '1200', 'CHF'],
   ['27,83', '27.83', undefined],
+  ['1.25075E+03', '1250.75', undefined],
+  ['１２', '12', undefined],
   ['N/A', undefined, undefined],
 ])('reads the value %s', (cell, value, currency) => {
   expect(column('value', [cell]).lines).toMatchObject([{ value, currency }]);

@@ -28,11 +28,13 @@ export const tooManyImportRows = (): Refusal =>
 
 const totalLabel = /^(grand |sub-?)?(totals?|sum|summe|gesamt):?$/i;
 
-/** Headers repeated down a long list, and the sums under it. */
+/** Ruled lines, headers repeated down a long list, and the sums under it. */
 function isNotGear({ cells }: SheetRow, headers: readonly string[]): boolean {
-  const words = cells.map(cellText).filter(text => /\p{L}/u.test(text));
+  const texts = cells.map(cellText);
+  if (texts.every(text => /^[\p{P}=+|`~\s]*$/u.test(text))) return true;
+  const words = texts.filter(text => /\p{L}/u.test(text));
   if (words.length === 1 && totalLabel.test(words[0] ?? '')) return true;
-  return headers.every((header, at) => header === cellText(cells[at]));
+  return headers.every((header, at) => header === (texts[at] ?? ''));
 }
 
 /** The currency in a header such as "Value (EUR)". */

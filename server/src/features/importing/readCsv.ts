@@ -31,7 +31,10 @@ const topRows = (text: string, delimiter: string): SheetRow[] =>
 export async function readCsv(bytes: Buffer): Promise<SheetRow[]> {
   const text = (await decode(bytes)).replace(/\r\n?/g, '\n');
   if (text.slice(0, 1024).includes('\0'))
-    throw refuse.invalid('file', 'Save this file as CSV or XLSX first.');
+    throw refuse.invalid(
+      'file',
+      'This file holds NUL characters, so it is not plain text. Save it as CSV or XLSX.',
+    );
   const sheet: SheetRow[] = [];
   let row = 0;
   Papa.parse<string[]>(text, {

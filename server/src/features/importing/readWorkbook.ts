@@ -49,7 +49,9 @@ function cellsSpanned(xml: string): number {
 
 function toCell(value: unknown): Cell {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
-  return typeof value === 'number' ? value : String(value ?? '');
+  return typeof value === 'number' && Number.isFinite(value)
+    ? value
+    : String(value ?? '');
 }
 
 async function readSheets(bytes: Buffer): Promise<SheetRow[][]> {
