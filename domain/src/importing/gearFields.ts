@@ -36,12 +36,15 @@ export interface Conventions {
 }
 
 const noValue = /^(#?n\/a|na|null|none|nan|\\n|[-–—])$/i;
+/** Lost characters, or a Greek, Cyrillic, Hebrew or Thai letter in a Latin word, as in "Bόro". */
+const damagedText =
+  /[\0\x80-\x9f\uFFFD]|[a-z]{2}[\u0370-\u05ff\u0e00-\u0e7f]|[\u0370-\u05ff\u0e00-\u0e7f][a-z]{2}/;
 const shortenedNumber = /^\d[.,]\d+E\+\d+$/i;
 
 function readLine(text: string): string {
   if (text.length > limits.nameLength)
     throw new CellProblem(`Use at most ${limits.nameLength} characters.`);
-  if (/[\0\uFFFD]/.test(text)) {
+  if (damagedText.test(text)) {
     throw new CellProblem(
       `${quotedCell(text)} has a damaged character. Retype it, and save the file as CSV UTF-8.`,
     );

@@ -56,6 +56,7 @@ test.each([
   ['serial', ['1', '1.23457E+11'], 'shortened'],
   ['return date', ['', '2027-02-30'], 'not a date'],
   ['condition', ['Good', 'shiny'], 'new, good, fair, poor'],
+  ['location', ['Sony α7, 600 kΩ, Склад', 'Bόro'], 'damaged'],
   ['brand', ['Sony', 'Sony|stray'], 'more cells'],
 ])('refuses a row whose %s is unclear: %s', (header, cells, reason) => {
   expect(column(header, cells).errors).toEqual([
