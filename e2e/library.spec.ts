@@ -1,4 +1,5 @@
 import { button, shown } from './support/app';
+import { choosePhotos, photoFile } from './support/photos';
 import { expect, newWorkspace, test } from './support/test';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -117,4 +118,35 @@ test('a category is renamed and deleted, and its gear stays', async ({
   await answer(page, 'Delete');
   await expect(button(page, 'Delete Cameras')).toBeHidden();
   expect((await admin.get(`/items/${id}`)).category).toBeNull();
+});
+
+test("an item's photos are edited in its form, and a return's show in its history", async ({
+  device,
+  server,
+}) => {
+  const admin = await newWorkspace(server.url);
+  const item = await admin.addItem('A1');
+  const url = `/items/${item.id}`;
+  const { page } = await device(admin, { path: `/app/gear/${item.id}` });
+
+  await button(page, 'Edit').click();
+  await choosePhotos(page, [await photoFile('red'), await photoFile('blue')]);
+  await expect(button(page, 'Remove photo 2')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  await expect(button(page, 'Enlarge photo 2')).toBeVisible();
+  const [red] = (await admin.get(url)).photoKeys;
+
+  await button(page, 'Edit').click();
+  await field(page, 'Name').fill('B camera');
+  await admin.patch(url, { photoKeys: [red] });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'B camera' })).toBeVisible();
+  expect((await admin.get(url)).photoKeys).toEqual([red]);
+
+  await admin.checkIn(await admin.checkOut([item]), [item], {
+    photoKeys: [red],
+  });
+  await page.goto(`/app/gear/${item.id}/history`);
+  await expect(button(page, 'Enlarge photo 1')).toBeVisible();
 });
