@@ -38,7 +38,9 @@ export async function serveWith(settings: Settings): Promise<void> {
     },
   );
   drainOnSignal(server);
-  console.log(`Gear Tracker is running at ${server.url}`);
+  // Links in mail say localhost, and a browser keeps its session by host name.
+  const address = server.url.replace('//127.0.0.1:', '//localhost:');
+  console.log(`Gear Tracker is running at ${address}`);
 }
 
 export function serve(): Promise<void> {
