@@ -22,7 +22,14 @@ import {
   useSelect,
 } from '@app/store';
 
-import { picksIn, selectTray, storedTray, trayViewOf } from './trayState';
+import {
+  loanTermsOf,
+  picksIn,
+  selectTray,
+  storedTray,
+  trayEventOf,
+  trayViewOf,
+} from './trayState';
 
 export interface TrayActions {
   add(picks: readonly CodeMatch[]): void;
@@ -43,10 +50,15 @@ const eventTerms = ({ eventId, due }: Tray): Partial<Tray> =>
   eventId ? { eventId, due } : {};
 
 function trayActions({ store, memory, now }: Replica): TrayActions {
-  const current = (): Tray => ({
-    ...selectTray(store.getState()),
-    picks: picksIn(store.getState()),
-  });
+  const current = (): Tray => {
+    const state = store.getState();
+    return {
+      ...selectTray(state),
+      // An event that has lapsed is forgotten with the next change.
+      ...(!trayEventOf(state, now()) && loanTermsOf(state, now())),
+      picks: picksIn(state),
+    };
+  };
   const change = (edit: (tray: Tray) => Partial<Tray>): void => {
     const tray = current();
     memory.set(storedTray, { ...tray, ...edit(tray) });

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { ProductionEvent } from '@gear-tracker/domain';
 
 import { EmptyState, ListPage, Segmented } from '@app/components';
+import { AdCard } from '@app/features/ads/AdCard';
 import { capitalized, formatDay } from '@app/features/common/time';
 import { useGo } from '@app/navigation/routes';
 import { useCan, useNow, useSelect } from '@app/store';
@@ -63,6 +64,7 @@ export function EventsScreen(): ReactElement {
         isMonth ? dayName : isOver(event, now) ? 'Past' : 'Coming up'
       }
       renderRow={event => <EventRow event={event} />}
+      listFooter={!isMonth && events.length > 0 && <AdCard />}
       empty={
         <EmptyState
           icon={isMonth ? undefined : 'calendar'}

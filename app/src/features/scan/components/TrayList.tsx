@@ -77,7 +77,10 @@ function rowsOf(lines: readonly TrayLine[]): TrayRow[] {
     });
 }
 
-function renderRow(row: TrayRow | EventRow): ReactElement | undefined {
+function renderRow(
+  row: TrayRow | EventRow,
+  progress: LoadOutProgress | null,
+): ReactElement | undefined {
   if ('section' in row)
     return row.isMissing ? (
       <MissingRow itemId={row.itemId} />
@@ -91,7 +94,16 @@ function renderRow(row: TrayRow | EventRow): ReactElement | undefined {
   return pick.kind === 'kit' ? (
     <KitLine line={line} kitId={pick.id} />
   ) : (
-    items[0] && <ItemLine line={line} item={items[0]} />
+    items[0] && (
+      <ItemLine
+        line={line}
+        item={items[0]}
+        unlisted={
+          progress?.phase === 'loading' &&
+          progress.unlisted.includes(items[0].id)
+        }
+      />
+    )
   );
 }
 
@@ -130,7 +142,7 @@ export function TrayList({
       sectionOf={row =>
         'section' in row ? row.section : titles[row.line.direction]
       }
-      renderRow={renderRow}
+      renderRow={row => renderRow(row, progress)}
       header={
         (hasNotices || leadsWithLast) && (
           <>

@@ -97,9 +97,12 @@ function useFindings(item: Item): {
 export function ItemLine({
   line,
   item,
+  unlisted,
 }: {
   line: TrayLine;
   item: Item;
+  /** The chosen event has not reserved it. */
+  unlisted: boolean;
 }): ReactElement {
   const remove = useRemove(line, itemTitle(item));
   const findings = useFindings(item);
@@ -109,12 +112,16 @@ export function ItemLine({
   const isReturning = line.direction === 'in';
   const remark = blocker
     ? capitalized(blockerPredicate(blocker).replace(/^is /, ''))
-    : holders && `With ${holders}`;
+    : unlisted
+      ? 'Not on the list'
+      : holders && `With ${holders}`;
   return (
     <Row
       title={item.name}
       subtitle={remark ? `${item.assetTag} · ${remark}` : item.assetTag}
-      subtitleTone={isBlocked ? 'danger' : blocker ? 'warning' : 'secondary'}
+      subtitleTone={
+        isBlocked ? 'danger' : blocker || unlisted ? 'warning' : 'secondary'
+      }
       leading={isBlocked && warning}
       badges={isReturning && findings.badges}
       actions={isReturning ? [findings.action, remove] : [remove]}
