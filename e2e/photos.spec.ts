@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 
-import { download } from '../server/test/photos';
+import { newId } from '@gear-tracker/domain';
+
+import { download, upload } from '../server/test/photos';
 import { button, shown } from './support/app';
 import { smallCrew, syncState } from './support/offline';
 import { choosePhotos, photoFile } from './support/photos';
@@ -92,4 +94,29 @@ test('a refused photo is told and can be sent again, and its return stands', asy
   await button(page, 'Retry photo').click();
   await expect(shown(page, 'Nothing is waiting to be sent.')).toBeVisible();
   expect((await download(alex, (await returnedKeys())[0])).status).toBe(200);
+});
+
+test("a colleague's photo appears when it arrives, and its thumbnail stays offline", async ({
+  server,
+  device,
+}) => {
+  const { alex, sam } = await smallCrew(server);
+  const key = newId();
+  const { id } = await alex.addItem('CAM-1', { photoKeys: [key] });
+  const { page, context } = await device(sam, { path: `/app/gear/${id}` });
+  const thumbnail = button(page, 'Enlarge photo 1');
+  await expect(thumbnail).toBeVisible();
+  await expect(thumbnail.locator('img')).toHaveCount(0);
+
+  await upload(alex, undefined, key);
+  await expect(thumbnail.locator('img')).toBeAttached();
+  await thumbnail.click();
+  const enlarged = page.getByRole('img', { name: 'Enlarged photo' });
+  await expect(enlarged).toHaveJSProperty('naturalWidth', 60);
+
+  await context.route('**/media/**', route => route.abort());
+  await page.reload();
+  await thumbnail.click();
+  await expect(page.getByText(/^The full photo shows once/)).toBeVisible();
+  await expect(enlarged).toHaveJSProperty('naturalWidth', 256);
 });

@@ -22,6 +22,7 @@ export function PhotoField({ value = [], onChange }: Props): ReactElement {
   const attempt = useAttempt();
   const latest = useLatest(value);
   const [busy, setBusy] = useState(false);
+  const [chosenHere] = useState(() => new Set<string>());
   const room = limits.photosPerRecord - value.length;
 
   async function add(source: PhotoSource): Promise<void> {
@@ -29,11 +30,19 @@ export function PhotoField({ value = [], onChange }: Props): ReactElement {
     await attempt(() =>
       photos.pick(source, room, async dataUrl => {
         setBusy(true);
-        added.push(await queue.add(dataUrl));
+        const key = await queue.add(dataUrl);
+        added.push(key);
+        chosenHere.add(key);
         onChange([...new Set([...latest.current, ...added])]);
       }),
     );
     setBusy(false);
+  }
+
+  function remove(key: string): void {
+    onChange(value.filter(other => other !== key));
+    // An older photo stays queued: its record keeps it if this form is cancelled.
+    if (chosenHere.has(key)) void attempt(() => queue.drop(key));
   }
 
   return (
@@ -46,11 +55,7 @@ export function PhotoField({ value = [], onChange }: Props): ReactElement {
       }
     >
       {value.length > 0 && (
-        <PhotoStrip
-          padded
-          photoKeys={value}
-          onRemove={key => onChange(value.filter(other => other !== key))}
-        />
+        <PhotoStrip padded photoKeys={value} onRemove={remove} />
       )}
       <ActionRow
         icon="camera"

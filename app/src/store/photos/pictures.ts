@@ -1,6 +1,7 @@
 import { MINUTE } from '@gear-tracker/domain';
 
 import type { Cache } from '@app/platform/contracts';
+import { inTurn } from '@app/platform/inTurn';
 
 import type { Call } from '../api/client';
 import type { PhotoQueue } from './PhotoQueue';
@@ -9,6 +10,9 @@ export const thumbnailPrefix = 'thumbnail:';
 
 /** How many characters of data URLs stay in memory. */
 const memoryLimit = 16_000_000;
+
+/** A long list's thumbnails must leave connections free for a checkout. */
+const thumbnailsAtOnce = 3;
 
 export const photoUrl = (key: string, size?: 'thumb'): string =>
   `/media/${key}${size ? `?size=${size}` : ''}`;
@@ -36,6 +40,7 @@ export function createPictures(
   const recent = new Map<string, string>();
   const loading = new Map<string, Promise<string>>();
   let held = 0;
+  let downloads = 0;
 
   function remember(url: string, dataUrl: string): string {
     recent.set(url, dataUrl);
@@ -61,7 +66,8 @@ export function createPictures(
     const name = thumbnailPrefix + key;
     const kept = (await cache.read(name)).get(name);
     if (kept) return kept;
-    const dataUrl = await download(url);
+    const lane = `thumbnails:${downloads++ % thumbnailsAtOnce}`;
+    const dataUrl = await inTurn(lane, () => download(url));
     cache.write({ put: { [name]: dataUrl } }).catch(() => {});
     return dataUrl;
   }
@@ -69,7 +75,9 @@ export function createPictures(
   return {
     peek: url => recent.get(url),
     async load(url) {
-      const known = recent.get(url) ?? loading.get(url);
+      // A request that began before the photo arrived says nothing about now.
+      while (loading.has(url)) await loading.get(url)?.catch(() => {});
+      const known = recent.get(url);
       if (known) return known;
       const found = find(url)
         .then(dataUrl => remember(url, dataUrl))
