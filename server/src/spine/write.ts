@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import { Refusal, refuse } from '@gear-tracker/domain';
 
 import {
@@ -13,15 +11,10 @@ import {
 import { admit, demand, type Requirement } from './admit';
 import type { Services, WriteContext } from './context';
 import { historyBatches } from './history';
+import { withWorkspaceLock } from './locks';
 import type { Caller } from './vault';
 
-const raiseRevision = prepared((db, args: { workspaceId: string }) =>
-  db
-    .updateTable('workspaces')
-    .set({ revision: sql`revision + 1` })
-    .where('id', '=', args.workspaceId)
-    .returning('revision'),
-);
+export { withWorkspaceLock };
 
 type RequestKey = Pick<Row<'requests'>, 'workspaceId' | 'memberId' | 'key'>;
 
@@ -33,23 +26,6 @@ export const findRequest = prepared((db, args: RequestKey) =>
     .where('memberId', '=', args.memberId)
     .where('key', '=', args.key),
 );
-
-/**
- * One transaction that holds the workspace's lock from its first statement. Writes wait their
- * turn in this process first, so that a busy workspace cannot use up the connections.
- */
-export function withWorkspaceLock<T>(
-  services: Services,
-  workspaceId: string,
-  job: (db: Db, rev: number) => Promise<T>,
-): Promise<T> {
-  return services.turns(workspaceId, () =>
-    services.db.transaction().execute(async db => {
-      const [raised] = await raiseRevision(db, { workspaceId });
-      return job(db, raised?.revision ?? 0);
-    }),
-  );
-}
 
 export interface Answer {
   status: number;

@@ -11,6 +11,7 @@ import {
 } from '@gear-tracker/domain';
 
 import { fromJson } from '@server/db';
+import { followLoan } from '@server/features/sharing/followLoan';
 import {
   type HistoryDraft,
   seesItem,
@@ -123,7 +124,10 @@ export async function checkIn(
         await releaseItems(context, checkout, itemIds, at),
       ),
     );
-    if (itemIds.length) released.push({ checkoutId, itemIds });
+    if (itemIds.length) {
+      released.push({ checkoutId, itemIds });
+      await followLoan(context, checkout);
+    }
 
     const common = { checkout, at, lat, lng };
     context.history.push(

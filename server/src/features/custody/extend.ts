@@ -9,6 +9,7 @@ import {
 } from '@gear-tracker/domain';
 
 import { fromJson } from '@server/db';
+import { followLoan } from '@server/features/sharing/followLoan';
 import { findRow, updateRows } from '@server/spine/collection';
 import { seesItem, type WriteContext } from '@server/spine/context';
 
@@ -47,6 +48,7 @@ export async function extend(
       override,
     }));
   await updateRows(context, 'checkouts', [id], { dueAt });
+  await followLoan(context, checkout);
   context.history.push({
     action: 'extended',
     itemIds,

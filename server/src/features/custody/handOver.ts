@@ -11,6 +11,7 @@ import {
 } from '@gear-tracker/domain';
 
 import { fromJson } from '@server/db';
+import { followLoan } from '@server/features/sharing/followLoan';
 import type { WriteContext } from '@server/spine/context';
 
 import { loadLoans } from './checkIn';
@@ -75,6 +76,7 @@ export async function handOver(
   });
   await releaseItems(context, previous, moving, at);
   await openCheckout(context, row);
+  if (moving.length) await followLoan(context, previous);
 
   const common = {
     checkout: row,

@@ -3,6 +3,8 @@ import { type ItemWithStatus, type Loss, refuse } from '@gear-tracker/domain';
 import type { Row } from '@server/db';
 import { items } from '@server/features/gear/collections';
 import { describeItem } from '@server/features/gear/items';
+import { requireStillLent } from '@server/features/sharing/borrowedItems';
+import { followLoan } from '@server/features/sharing/followLoan';
 import { requirePlanRoom } from '@server/features/team/plan';
 import { findRow, updateRows } from '@server/spine/collection';
 import type { HistoryDraft, WriteContext } from '@server/spine/context';
@@ -48,6 +50,7 @@ export async function closeAsLost(
     );
   const checkout = checkouts.get(checkoutId) as CheckoutRow;
   await releaseItems(context, checkout, [id], context.now);
+  await followLoan(context, checkout, { lost: true });
   return restate(
     context,
     row,
@@ -62,6 +65,7 @@ export async function reinstate(
 ): Promise<ItemWithStatus> {
   const row = await findRow(context, items, id);
   if (!row.retired) return describeItem(context, row);
+  if (row.ownership === 'borrowed') await requireStillLent(context, row);
   await requirePlanRoom(context, 'items', 1);
   return restate(context, row, { retired: 0 }, { action: 'reinstated' });
 }

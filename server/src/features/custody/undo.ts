@@ -8,6 +8,7 @@ import {
 } from '@gear-tracker/domain';
 
 import { fromJson, isIn, type Row } from '@server/db';
+import { followLoan } from '@server/features/sharing/followLoan';
 import { updateRows } from '@server/spine/collection';
 import type { WriteContext } from '@server/spine/context';
 import { findRequest } from '@server/spine/write';
@@ -158,6 +159,8 @@ export async function undo(
     });
     log(due.itemIds, checkoutOf(due.checkoutId));
   }
+  for (const checkout of checkouts.values())
+    await followLoan(context, checkout);
   // What somebody has found out about an item since then stands.
   const reassessed = new Set(
     await happenedSince(context, request.rev, healthItemIds, [
