@@ -72,6 +72,13 @@ async function requireFree(
   if (blockers.length) throw blockedRefusal(blockers);
 }
 
+/** Ids with one random stem lie together in the key's index, so storing them rewrites a page or two instead of one each. */
+function neighbouringIds(count: number): (index: number) => string {
+  const digits = String(count - 1).length;
+  const stem = newId().slice(digits);
+  return index => stem + String(index).padStart(digits, '0');
+}
+
 /**
  * Reserves all of the items or none, and refuses with a 409 that names each conflict.
  * A booking holds an item once: reserving it again gives it the new window.
@@ -89,9 +96,10 @@ export async function reserve(
 
   const before = await reservationsOf(context, bookingId);
   const heldAs = new Map(before.map(row => [row.itemId, row.id]));
-  const rows = itemIds.map(itemId => ({
+  const idAt = neighbouringIds(itemIds.length);
+  const rows = itemIds.map((itemId, index) => ({
     workspaceId,
-    id: heldAs.get(itemId) ?? newId(),
+    id: heldAs.get(itemId) ?? idAt(index),
     rev,
     eventId,
     bookingId,
