@@ -1,5 +1,4 @@
 import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import {
   confirmationProblem,
@@ -7,6 +6,8 @@ import {
   requireAdmin,
 } from '@gear-tracker/domain';
 
+import { mediaFolder } from '@server/features/media/files';
+import { endLinks } from '@server/features/sharing/endLinks';
 import { admit } from '@server/spine/admit';
 import type { Services, WriteContext } from '@server/spine/context';
 import type { Caller } from '@server/spine/vault';
@@ -62,6 +63,7 @@ export async function deleteWorkspace(
     const problem = confirmationProblem(typedName, context.workspace.name);
     if (problem) throw refuse.invalid('name', problem);
     await requireNothingOnLoan(context);
+    await endLinks(context);
     await db
       .deleteFrom('mail')
       .where('topic', 'like', inviteTopic({ workspaceId, id: '%' }))
@@ -69,7 +71,7 @@ export async function deleteWorkspace(
     // Every table of a workspace cascades from this row.
     await db.deleteFrom('workspaces').where('id', '=', workspaceId).execute();
   });
-  await rm(join(services.settings.dataDir, 'media', workspaceId), {
+  await rm(mediaFolder(services, workspaceId), {
     recursive: true,
     force: true,
   }).finally(() => services.nudges.send(workspaceId, { accessChanged: true }));

@@ -240,3 +240,21 @@ test('deleting takes the name and nothing on loan, and removes only that workspa
   expect((await alex.get('/me')).memberships).toEqual([]);
   expect(await statusOf(other, 'GET', '/workspace')).toBe(200);
 });
+
+test('deleting a workspace ends its shares for the collaborator', async () => {
+  const [alex, partner] = [
+    await newWorkspace(server.url),
+    await newWorkspace(server.url),
+  ];
+  const { code } = await partner.post('/shares', {
+    itemIds: [(await partner.addItem('A1')).id],
+  });
+  await alex.post('/shares/accept', { code });
+  const active = async () =>
+    (await partner.get('/shares')).data.filter(
+      ({ status }) => status === 'active',
+    );
+  expect(await active()).not.toEqual([]);
+  await alex.post('/workspace/delete', { name: 'Northlight Films' });
+  expect(await active()).toEqual([]);
+});
