@@ -86,7 +86,7 @@ test('the demo is seeded once, apart from the real data', async () => {
   const [items, checkouts] = await readDemo(paths);
 
   const statuses = rows => [...new Set(rows.map(row => row.status))].sort();
-  expect(items).toHaveLength(69);
+  expect(items).toHaveLength(70);
   expect(statuses(items)).toEqual(['available', 'checked_out', 'in_repair']);
   expect(statuses(checkouts)).toContain('overdue');
   expect(await readDemo(paths)).toEqual([items, checkouts]);

@@ -109,7 +109,7 @@ test('of a batch taken offline, the item that a colleague got first is refused a
   await expect(
     shown(cage.page, /is with Alex.*The other 2 items went ahead/),
   ).toBeVisible();
-  await button(cage.page, /^Dismiss/).click();
+  await button(cage.page.getByRole('alert'), 'Dismiss').click();
   await expect(syncState(cage.page, 'Synced')).toBeVisible();
 });
 

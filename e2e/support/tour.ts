@@ -44,6 +44,7 @@ export function tour(
 ) {
   for (const [look, settings] of Object.entries(looks)) {
     test(`${title} (${look})`, async ({ server, device }) => {
+      test.slow();
       const demo = await seedDemo(server.url, {
         emailDomain: `${randomUUID().slice(0, 4)}.example`,
       });

@@ -30,6 +30,7 @@ export { Frame } from './pages/Frame';
 export { ModalBar } from './pages/ModalBar';
 export { ModalWindow } from './pages/ModalWindow';
 export { ListPage, Page } from './pages/Page';
+export { TabScene } from './pages/TabScene';
 export {
   type Hue,
   navigationTheme,

@@ -8,7 +8,7 @@ import {
   useMemo,
 } from 'react';
 
-import { navigationTheme, useTheme } from '@app/components';
+import { navigationTheme, TabScene, useTheme } from '@app/components';
 import { WhoHasWhatScreen } from '@app/features/custody/screens/WhoHasWhatScreen';
 import { GearScreen } from '@app/features/gear/screens/GearScreen';
 import { HomeScreen } from '@app/features/home/screens/HomeScreen';
@@ -35,7 +35,11 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
     useCallback(() => navigation.navigate('Sync'), [navigation]),
   );
   return (
-    <Tab.Navigator tabBar={noBar} screenOptions={ownHeaders}>
+    <Tab.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={noBar}
+      screenOptions={ownHeaders}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Gear" component={GearScreen} />
       <Tab.Screen name="Scan" component={ScanScreen} />

@@ -1,19 +1,31 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components';
+import { useGo } from '@app/navigation/routes';
 
-export const NoGearYet = ({ onAdd }: { onAdd?: () => void }): ReactElement => (
-  <EmptyState
-    icon="video"
-    title="No gear yet"
-    message={
-      onAdd
-        ? 'A name is enough. Each item gets a tag and a QR code to print.'
-        : 'Gear appears here once your team adds it or gives you access to it.'
-    }
-    actions={onAdd && [{ label: 'Add your first item', onPress: onAdd }]}
-  />
-);
+export function NoGearYet({ onAdd }: { onAdd?: () => void }): ReactElement {
+  const go = useGo();
+  return (
+    <EmptyState
+      icon="video"
+      title="No gear yet"
+      message={
+        onAdd
+          ? 'A name is enough. Each item gets a tag and a QR code to print.'
+          : 'Gear appears here once your team adds it or gives you access to it.'
+      }
+      actions={
+        onAdd && [
+          { label: 'Add your first item', onPress: onAdd },
+          {
+            label: 'Import a spreadsheet',
+            onPress: () => go.navigate('Import'),
+          },
+        ]
+      }
+    />
+  );
+}
 
 export const NoGearFound = ({
   onShowAll,
