@@ -25,7 +25,7 @@ export const clientSchema = z.object({
   contactEmail: z.string(),
   phone: z.string().nullable(),
   billingAddress: z.string().nullable(),
-  taxId: z.string().nullable(),
+  taxNumber: z.string().nullable(),
   notes: z.string(),
 });
 export type Client = z.infer<typeof clientSchema>;
@@ -38,7 +38,7 @@ export const newClientSchema = z.object({
     .nullable()
     .transform(text => text || null)
     .optional(),
-  taxId: optionalLineSchema,
+  taxNumber: optionalLineSchema,
   notes: noteSchema.optional(),
 });
 export type NewClient = z.output<typeof newClientSchema>;
@@ -58,7 +58,7 @@ export const billingSchema = z.object({
   legalName: lineSchema.describe("Blank means the workspace's name."),
   address: noteSchema,
   email: emailOrBlankSchema,
-  taxId: lineSchema,
+  taxNumber: lineSchema,
   paymentTerms: noteSchema,
 });
 export type Billing = z.infer<typeof billingSchema>;
@@ -67,6 +67,6 @@ export const blankBilling: Billing = {
   legalName: '',
   address: '',
   email: '',
-  taxId: '',
+  taxNumber: '',
   paymentTerms: '',
 };

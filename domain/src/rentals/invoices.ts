@@ -15,7 +15,7 @@ const partySchema = z.object({
   name: z.string(),
   address: z.string(),
   email: z.string(),
-  taxId: z.string(),
+  taxNumber: z.string(),
 });
 export type InvoiceParty = z.infer<typeof partySchema>;
 
@@ -67,11 +67,14 @@ export const partyLines = ({
   name,
   address,
   email,
-  taxId,
+  taxNumber,
 }: InvoiceParty): string[] =>
-  [name, ...address.split(/\r?\n/), email, taxId && `Tax ID: ${taxId}`].filter(
-    Boolean,
-  );
+  [
+    name,
+    ...address.split(/\r?\n/),
+    email,
+    taxNumber && `Tax number: ${taxNumber}`,
+  ].filter(Boolean);
 
 export const taxLabel = (taxRate: string): string =>
   `Tax (${percentOf(taxRate)}%)`;

@@ -24,7 +24,7 @@ export async function up(db: Schemaless): Promise<void> {
     contactEmail: 'text',
     phone: 'text?',
     billingAddress: 'text?',
-    taxId: 'text?',
+    taxNumber: 'text?',
     notes: 'text',
   });
 
@@ -36,7 +36,7 @@ export async function up(db: Schemaless): Promise<void> {
       legalName: 'text',
       address: 'text',
       email: 'text',
-      taxId: 'text',
+      taxNumber: 'text',
       paymentTerms: 'text',
     },
     { key: ['workspaceId'] },

@@ -14,7 +14,7 @@ export async function readBilling(context: ReadContext): Promise<Billing> {
   requireWholeWorkspace(context);
   const stored = await context.db
     .selectFrom('billingDetails')
-    .select(['legalName', 'address', 'email', 'taxId', 'paymentTerms'])
+    .select(['legalName', 'address', 'email', 'taxNumber', 'paymentTerms'])
     .where('workspaceId', '=', context.workspaceId)
     .executeTakeFirst();
   return stored ?? blankBilling;
@@ -22,9 +22,14 @@ export async function readBilling(context: ReadContext): Promise<Billing> {
 
 export const sellerColumns = (
   { workspace }: ReadContext,
-  { legalName, address, email, taxId, paymentTerms }: Billing,
+  { legalName, address, email, taxNumber, paymentTerms }: Billing,
 ): Pick<Row<'invoices'>, 'seller' | 'paymentTerms'> => ({
-  seller: toJson({ name: legalName || workspace.name, address, email, taxId }),
+  seller: toJson({
+    name: legalName || workspace.name,
+    address,
+    email,
+    taxNumber,
+  }),
   paymentTerms,
 });
 

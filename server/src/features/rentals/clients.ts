@@ -30,7 +30,7 @@ export const buyerOf = (client: Client): Row<'invoices'>['buyer'] =>
     name: client.name,
     address: client.billingAddress ?? '',
     email: client.contactEmail,
-    taxId: client.taxId ?? '',
+    taxNumber: client.taxNumber ?? '',
   });
 
 export async function createClient(
@@ -45,7 +45,7 @@ export async function createClient(
     contactEmail: input.contactEmail ?? '',
     phone: input.phone ?? null,
     billingAddress: input.billingAddress ?? null,
-    taxId: input.taxId ?? null,
+    taxNumber: input.taxNumber ?? null,
     notes: input.notes ?? '',
   };
   await insertRows(context.db, 'clients', [{ ...client, rev: context.rev }]);
