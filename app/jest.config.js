@@ -21,7 +21,6 @@ const untranspiled = [
   'react-native',
   '@react-native',
   '@react-navigation',
-  '@expo',
   '@gorhom',
   '@shopify',
   '@reduxjs',

@@ -1,8 +1,11 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import {
   type Batch,
   type Db,
   insertBatches,
   type Row,
+  type Tables,
   toJson,
 } from '@server/db';
 
@@ -69,3 +72,18 @@ export const appendHistory = (
   db: Db,
   ...entry: Parameters<typeof historyRows>
 ): Promise<void> => insertBatches(db, historyBatches(...entry));
+
+/** Each history row once for every item that it concerns. */
+export const historyByItem = (
+  db: Db,
+  workspaceId: string,
+): SelectQueryBuilder<Tables, 'itemHistory' | 'history', object> =>
+  db
+    .selectFrom('itemHistory')
+    .innerJoin('history', join =>
+      join
+        .onRef('history.workspaceId', '=', 'itemHistory.workspaceId')
+        .onRef('history.rev', '=', 'itemHistory.rev')
+        .onRef('history.seq', '=', 'itemHistory.seq'),
+    )
+    .where('itemHistory.workspaceId', '=', workspaceId);

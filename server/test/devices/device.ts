@@ -15,15 +15,13 @@ function unexpected() {
 }
 
 /** A person's phone without its screens: the app's own store, outbox, API client and SQLite cache. */
-export async function startDevice({
-  url,
-  workspaceId,
-  memberId,
-  accessToken,
-  refreshToken,
-}) {
+export async function startDevice(
+  { url, workspaceId, memberId, accessToken, refreshToken },
+  stored: Record<string, string> = {},
+) {
   const link = await startLink(url);
   const cache = await openCache(newId());
+  await cache.write({ put: stored });
   const secrets: any = { load: async () => ({ accessToken, refreshToken }) };
 
   async function launch() {

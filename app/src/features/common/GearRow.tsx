@@ -24,7 +24,8 @@ export function GearRow({
   return (
     <Row
       leading={
-        photoKey ? (
+        // A checkbox takes the picture's place.
+        row.selection ? null : photoKey ? (
           <Thumbnail photoKey={photoKey} size={pictureSize} />
         ) : (
           <CategoryPicture category={item.category} size={pictureSize} />

@@ -14,6 +14,7 @@ import { items } from '@server/features/gear/collections';
 import { members } from '@server/features/team/collections';
 import { findRow, visibleRows } from '@server/spine/collection';
 import { type ReadContext, seesItem } from '@server/spine/context';
+import { historyByItem } from '@server/spine/history';
 
 import { loadCheckouts } from './ledger';
 
@@ -103,16 +104,8 @@ export async function itemHistory(
   { limit, cursor }: PageQuery,
 ): Promise<Page<HistoryEntry>> {
   await findRow(context, items, itemId);
-  const rows = await context.db
-    .selectFrom('itemHistory')
-    .innerJoin('history', join =>
-      join
-        .onRef('history.workspaceId', '=', 'itemHistory.workspaceId')
-        .onRef('history.rev', '=', 'itemHistory.rev')
-        .onRef('history.seq', '=', 'itemHistory.seq'),
-    )
+  const rows = await historyByItem(context.db, context.workspaceId)
     .selectAll('history')
-    .where('itemHistory.workspaceId', '=', context.workspaceId)
     .where('itemId', '=', itemId)
     .where(before('itemHistory', cursor))
     .orderBy('itemHistory.rev', 'desc')

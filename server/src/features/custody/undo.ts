@@ -11,6 +11,7 @@ import { fromJson, isIn, type Row } from '@server/db';
 import { followLoan } from '@server/features/sharing/followLoan';
 import { updateRows } from '@server/spine/collection';
 import type { WriteContext } from '@server/spine/context';
+import { historyByItem } from '@server/spine/history';
 import { findRequest } from '@server/spine/write';
 
 import {
@@ -39,16 +40,8 @@ async function happenedSince(
   itemIds: readonly string[],
   actions: HistoryAction[],
 ): Promise<string[]> {
-  const rows = await db
-    .selectFrom('itemHistory')
-    .innerJoin('history', join =>
-      join
-        .onRef('history.workspaceId', '=', 'itemHistory.workspaceId')
-        .onRef('history.rev', '=', 'itemHistory.rev')
-        .onRef('history.seq', '=', 'itemHistory.seq'),
-    )
+  const rows = await historyByItem(db, workspaceId)
     .select('itemId')
-    .where('itemHistory.workspaceId', '=', workspaceId)
     .where(isIn(db, 'itemId', itemIds))
     .where('itemHistory.rev', '>', rev)
     .where(isIn(db, 'action', actions))

@@ -14,6 +14,7 @@ import {
   seesEvent,
   type WriteContext,
 } from '@server/spine/context';
+import { historyByItem } from '@server/spine/history';
 
 import { items } from './collections';
 import { describeItem } from './items';
@@ -22,16 +23,8 @@ async function wasUsed(
   { db, workspaceId }: ReadContext,
   itemId: string,
 ): Promise<boolean> {
-  const entry = await db
-    .selectFrom('itemHistory')
-    .innerJoin('history', join =>
-      join
-        .onRef('history.workspaceId', '=', 'itemHistory.workspaceId')
-        .onRef('history.rev', '=', 'itemHistory.rev')
-        .onRef('history.seq', '=', 'itemHistory.seq'),
-    )
+  const entry = await historyByItem(db, workspaceId)
     .select('action')
-    .where('itemHistory.workspaceId', '=', workspaceId)
     .where('itemId', '=', itemId)
     .where('action', 'not in', bookkeepingActions)
     .limit(1)
