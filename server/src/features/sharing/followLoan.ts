@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { refuse } from '@gear-tracker/domain';
+import { refuse, toIso, zoneOffset } from '@gear-tracker/domain';
 
 import { fromJson, isIn, type Row, toJson } from '@server/db';
 import {
@@ -20,7 +20,7 @@ import { mailAboutRequest } from './notify';
 import { lockPair, type Pair, updateOnBoth } from './pair';
 
 const dateIn = (timeZone: string, time: number): string =>
-  new Intl.DateTimeFormat('en-CA', { timeZone }).format(time);
+  toIso(time + zoneOffset(time, timeZone)).slice(0, 10);
 
 /** Brings the request, its reservations and the borrower's items in line with the lender's checkout. */
 export async function alignWithLoan(

@@ -1,9 +1,12 @@
+import * as z from 'zod';
+
 import {
   borrowRequestSchema,
   type BorrowStep,
   borrowSteps,
   newBorrowRequestSchema,
   newShareSchema,
+  refuse,
   shareChangeSchema,
   shareCodeSchema,
   sharedItemSchema,
@@ -11,13 +14,16 @@ import {
   shareWithCodeSchema,
 } from '@gear-tracker/domain';
 
+import { fromJson } from '@server/db';
+import { sendPhoto } from '@server/features/media/files';
+import { photoSizes } from '@server/features/media/images';
 import type { Api } from '@server/http/api';
 import { pageOf, serveRecords } from '@server/http/records';
 import { findRow } from '@server/spine/collection';
 
 import { borrowRequests, shares } from './collections';
 import { requestBorrow, takeStep } from './requests';
-import { listSharedItems } from './sharedItems';
+import { listSharedItems, offeredItems } from './sharedItems';
 import { acceptShare, changeShare, createShare, endShare } from './shares';
 
 const permission = 'gear.edit';
@@ -81,6 +87,26 @@ export function sharingRoutes(api: Api): void {
       data: await listSharedItems(context, await findRow(context, shares, id)),
       next: null,
     }),
+  });
+  api.read({
+    url: '/shares/:id/media/:key',
+    summary: "Get a shared item's photo as a JPEG",
+    permission,
+    query: z.object({ size: z.enum(photoSizes).optional() }),
+    async handle(context, { id, request, reply, query }) {
+      const { key } = request.params as { key: string };
+      const share = await findRow(context, shares, id);
+      const offered = await offeredItems(context, share);
+      if (!offered.some(item => fromJson(item.photoKeys).includes(key)))
+        throw refuse.notFound('photo');
+      return sendPhoto(
+        context.services,
+        reply,
+        share.fromWorkspaceId,
+        key,
+        query.size,
+      );
+    },
   });
 
   serveRecords(api, '/borrow-requests', borrowRequests);
