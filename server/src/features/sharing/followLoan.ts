@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { refuse, toIso, zoneOffset } from '@gear-tracker/domain';
 
-import { fromJson, isIn, type Row, toJson } from '@server/db';
+import { fromJson, isIn, type Row } from '@server/db';
 import {
   type CheckoutRow,
   loadCheckouts,
