@@ -31,7 +31,6 @@ export const CodeCamera: CodeCameraComponent = props => {
       if (!active || !size.current) return;
       const preview = { size: size.current, orientation: orientation.current };
       const values = codesInRegion(codes, sensor, preview, region);
-      // Android reports an error for a single bad frame, and goes on.
       setSession('ready');
       if (values.length > 0) onCodes(values);
     },
@@ -60,7 +59,8 @@ export const CodeCamera: CodeCameraComponent = props => {
       onPreviewOrientationChanged={turned => (orientation.current = turned)}
       onStarted={() => setSession('ready')}
       onStopped={() => setSession(was => (was === 'failed' ? was : 'starting'))}
-      onError={() => setSession('failed')}
+      // Android also reports an error for a single bad frame, and goes on.
+      onError={() => setSession(was => (was === 'ready' ? was : 'failed'))}
     />
   );
 };

@@ -65,6 +65,7 @@ async function enter(
       url: '/auth/magic',
       body: { email },
     });
+    await account.change({ invite });
     return { ...sent, email };
   }
   await account.signIn(

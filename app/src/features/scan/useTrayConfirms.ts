@@ -10,6 +10,7 @@ import { useConfirm } from '@app/features/custody/useConfirm';
 import { useOverride } from '@app/features/custody/useOverride';
 import {
   selectActor,
+  selectCrew,
   selectCustody,
   useCan,
   useReplica,
@@ -40,7 +41,9 @@ export function useTrayConfirms(lines: readonly TrayLine[]): TrayConfirms {
   const view = useSelect(selectCustody);
   const forOthers = useCan('checkout.any');
   const colleague = useSelect(state =>
-    forOthers ? state.records.members.get(tray.holderId ?? '') : undefined,
+    forOthers
+      ? selectCrew(state).find(({ id }) => id === tray.holderId)
+      : undefined,
   );
   const holderMemberId = colleague?.id ?? memberId;
   const going = (direction: TrayLine['direction']): TrayLine[] =>
@@ -125,7 +128,7 @@ export function useTrayConfirms(lines: readonly TrayLine[]): TrayConfirms {
       summary: `${countOf(itemIds.length, 'item')} now with ${colleague?.displayName ?? 'you'}`,
       ...settle(moved),
     };
-    const findings = itemIds.flatMap(itemId =>
+    const findings = movingItemIds(moved, tray).flatMap(itemId =>
       tray.findings[itemId] ? { itemId, ...tray.findings[itemId] } : [],
     );
     return {

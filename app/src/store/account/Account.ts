@@ -26,6 +26,8 @@ import type { InviteLink, TokenLink } from './addresses';
 export interface AccountState {
   serverUrl: string | null;
   me: Me | null;
+  /** Whose records are still on the device after their session ended. */
+  lapsed: Me | null;
   workspaceId: string | null;
   /** Offered again after a session ends. */
   lastEmail: string;
@@ -47,6 +49,7 @@ const slice = createSlice({
   initialState: {
     serverUrl: null,
     me: null,
+    lapsed: null,
     workspaceId: null,
     lastEmail: '',
     notice: null,
@@ -109,6 +112,11 @@ export class Account {
     return this.store.getState();
   }
 
+  /** The state, with `me` as whoever's records are on the device. */
+  private get owner(): AccountState {
+    return { ...this.state, me: this.state.me ?? this.state.lapsed };
+  }
+
   /** True while a workspace's records are open. */
   get isInWorkspace(): boolean {
     return !!this.replica && !!membershipOf(this.state);
@@ -128,6 +136,7 @@ export class Account {
           if (this.state.me)
             void this.change({
               me: null,
+              lapsed: this.state.me,
               notice:
                 'Your session has ended. Sign in again. Unsent changes are kept.',
             });
@@ -159,7 +168,7 @@ export class Account {
     const api = this.clientFor(serverUrl);
     const session = await api.callOpen<SignedIn>({ method: 'POST', ...call });
     if (!session.accessToken) throw new Unreachable();
-    const { me, serverUrl: present } = this.state;
+    const { me, serverUrl: present } = this.owner;
     if (me && (me.user.id !== session.user.id || serverUrl !== present))
       await this.forgetUser();
     await api.adopt(session);
@@ -186,9 +195,10 @@ export class Account {
 
   /** Learns the user's workspaces again, and opens `workspaceId`, the present one or the first. */
   async reloadMe(workspaceId?: string): Promise<void> {
-    const before = this.state;
+    const before = this.owner;
+    const wasSignedIn = !!this.state.me;
     const me = await this.api.call<Me>({ url: '/me' });
-    if (before.me && !this.state.me) return;
+    if (wasSignedIn && !this.state.me) return;
     const isMember = (id: string | null | undefined): boolean =>
       me.memberships.some(membership => membership.workspaceId === id);
     const lost =
@@ -197,6 +207,7 @@ export class Account {
       ) ?? [];
     await this.change({
       me,
+      lapsed: null,
       lastEmail: me.user.email,
       workspaceId:
         [workspaceId, this.state.workspaceId].find(isMember) ??
@@ -214,9 +225,10 @@ export class Account {
   }
 
   private async forgetUser(): Promise<void> {
-    const before = this.state;
+    const before = this.owner;
     await this.change({
       me: null,
+      lapsed: null,
       notice: null,
       lastEmail: '',
       mayResume: false,

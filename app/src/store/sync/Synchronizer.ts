@@ -5,6 +5,7 @@ import type { Cache } from '@app/platform/contracts';
 import { type Call, isRefusal, Unreachable } from '../api/client';
 import { callFor } from '../outbox/entries';
 import type { Outbox } from '../outbox/Outbox';
+import { thumbnailPrefix } from '../photos/pictures';
 import { RecordsDraft } from '../records/records';
 import { saveRecords } from '../records/storage';
 import {
@@ -111,6 +112,12 @@ export class Synchronizer {
     const lastSyncAt = Date.parse(page.serverTime);
     const status = { lastSyncAt, clockOffset: lastSyncAt - Date.now() };
     const previousCursor = this.cursor;
+    // Gear that has left a scope takes its pictures along.
+    const lostGear =
+      !draft.touched &&
+      [...store.getState().records.items.keys()].some(
+        id => !draft.records.items.has(id),
+      );
     this.cursor = draft.cursor;
     this.draft = undefined;
     store.dispatch(syncChanged({ ...status, progress: null }));
@@ -120,5 +127,6 @@ export class Synchronizer {
         put: { [statusKey]: JSON.stringify(status) },
       }),
     );
+    if (lostGear) await cache.write({ removePrefix: thumbnailPrefix });
   }
 }

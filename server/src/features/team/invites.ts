@@ -71,7 +71,7 @@ export async function invite(
   await requireMayGrant(context, input);
   const known = await db
     .selectFrom('members')
-    .select(['id', 'status'])
+    .select(['id', 'status', 'displayName'])
     .where('workspaceId', '=', workspaceId)
     .where('email', '=', email)
     // An address can also be on a revoked member, which sorts last.
@@ -93,7 +93,8 @@ export async function invite(
     id: known?.id ?? newId(),
     userId: null,
     email,
-    displayName: input.displayName ?? nameFromEmail(email),
+    displayName:
+      input.displayName ?? known?.displayName ?? nameFromEmail(email),
     roleId,
     scopeEventIds: toJson(scopeEventIds),
     scopeItemIds: toJson(scopeItemIds),

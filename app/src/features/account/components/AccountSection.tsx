@@ -7,6 +7,7 @@ import { useAttempt } from '@app/features/common/useAttempt';
 import { links } from '@app/platform/links';
 import {
   membershipOf,
+  selectUnsentCount,
   useAccount,
   useAccountState,
   useSelect,
@@ -18,7 +19,9 @@ import { notAnInvite } from '../invites';
 export function AccountSection(): ReactElement | null {
   const account = useAccount();
   const state = useAccountState();
-  const unsent = useSelect(({ queue }) => queue.entries.length);
+  const unsent = useSelect(
+    whole => selectUnsentCount(whole) + whole.photos.length,
+  );
   const { choose, confirm, prompt } = useDialogs();
   const attempt = useAttempt();
   if (!state.me) return null;

@@ -31,7 +31,11 @@ export function HolderChips(): ReactElement | null {
     <>
       <ChipRow label="Holder">
         <Chip icon="account" label="To…" onPress={() => setPicking(true)} />
-        <Chip label="Me" selected={!holderId} onPress={() => choose(null)} />
+        <Chip
+          label="Me"
+          selected={!colleagues.some(({ id }) => id === holderId)}
+          onPress={() => choose(null)}
+        />
         {holderChoices(colleagues, recent, holderId).map(
           ({ id, displayName }) => (
             <Chip

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton, useIsWide, useTheme } from '@app/components';
 import type { TabProps } from '@app/navigation/routes';
+import { onBackButton } from '@app/platform/backButton';
 import type { CameraState } from '@app/platform/contracts';
 import { position } from '@app/platform/position';
 import { radius } from '@app/theme';
@@ -31,6 +32,15 @@ export function ScanScreen({
   const compact = useKeyboardShown() && isSearching && !isWide;
 
   useEffect(() => (isFocused ? position.watch() : undefined), [isFocused]);
+
+  const isSearchChosen = isFocused && !!route.params?.search;
+  useEffect(
+    () =>
+      isSearchChosen
+        ? onBackButton(() => navigation.setParams({ search: undefined }))
+        : undefined,
+    [isSearchChosen, navigation],
+  );
 
   function showCamera(): void {
     setCamera('starting');
