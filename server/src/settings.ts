@@ -5,6 +5,9 @@ import * as z from 'zod';
 const address = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
+const asanaUrl = 'https://app.asana.com/api/1.0';
+const launchpadUrl = 'https://launchpad.37signals.com';
+
 const portMessage = 'must be a number from 0 to 65535';
 
 const proxySchema = z.union([
@@ -50,6 +53,10 @@ const environmentSchema = z.object({
     /^smtps?$/,
     'smtps://user:password@mail.example.com',
   ).optional(),
+  ASANA_URL: address(/^https?$/, asanaUrl).default(asanaUrl),
+  BASECAMP_URL: address(/^https?$/, launchpadUrl).default(launchpadUrl),
+  BASECAMP_CLIENT_ID: z.string().optional(),
+  BASECAMP_CLIENT_SECRET: z.string().optional(),
   MAIL_FROM: z
     .string()
     .includes('@', 'must hold an email address')
@@ -67,6 +74,8 @@ export interface Settings {
   trustedProxies: string[];
   smtpUrl?: string;
   mailFrom: string;
+  asanaUrl: string;
+  basecamp?: { launchpadUrl: string; clientId: string; clientSecret: string };
 }
 
 /** A failure to start that the operator can mend, shown without a stack trace. */
@@ -93,5 +102,14 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     trustedProxies: data.TRUST_PROXY,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    asanaUrl: data.ASANA_URL,
+    basecamp:
+      data.BASECAMP_CLIENT_ID && data.BASECAMP_CLIENT_SECRET
+        ? {
+            launchpadUrl: data.BASECAMP_URL,
+            clientId: data.BASECAMP_CLIENT_ID,
+            clientSecret: data.BASECAMP_CLIENT_SECRET,
+          }
+        : undefined,
   };
 }

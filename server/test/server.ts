@@ -18,6 +18,8 @@ async function administer(statement) {
 export async function newStorage() {
   const env: Record<string, string> = {
     PORT: '0',
+    // Fetch refuses port 1 without connecting, so no test reaches the real service.
+    ASANA_URL: 'http://127.0.0.1:1',
     DATA_DIR: mkdtempSync(join(tmpdir(), 'gear-test-')),
   };
   const database =

@@ -5,7 +5,7 @@ import { groupBy } from '@gear-tracker/domain';
 import { Page, Row, Section } from '@app/components';
 import { AccountSection } from '@app/features/account/components/AccountSection';
 
-import { useGo } from './routes';
+import { openEntry, useGo } from './routes';
 import { useMenu } from './useMenu';
 
 export function MoreScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function MoreScreen(): ReactElement {
               title={label}
               icon={icon}
               hue={hue}
-              onPress={() => go.navigate(route)}
+              onPress={() => openEntry(go, route)}
             />
           ))}
         </Section>

@@ -62,7 +62,7 @@ export function Navigator(): ReactElement {
         layout={({ state, navigation, children }) => (
           <Shell
             state={state}
-            navigation={navigation as Pick<Navigation, 'navigate'>}
+            navigation={navigation as Pick<Navigation, 'navigate' | 'dispatch'>}
           >
             {children}
           </Shell>

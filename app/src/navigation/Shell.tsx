@@ -12,6 +12,7 @@ import { screens } from './linking';
 import {
   type MenuEntry,
   type Navigation,
+  openEntry,
   openTab,
   type TabRoutes,
 } from './routes';
@@ -20,7 +21,7 @@ import { TabBar } from './TabBar';
 
 interface Props {
   state: NavigationState;
-  navigation: Pick<Navigation, 'navigate'>;
+  navigation: Pick<Navigation, 'navigate' | 'dispatch'>;
   children: ReactNode;
 }
 
@@ -42,7 +43,7 @@ export function Shell({
 
   function open(route: MenuEntry['route']): void {
     select('More');
-    navigation.navigate(route);
+    openEntry(navigation, route);
   }
 
   return (

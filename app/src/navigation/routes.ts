@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   type NavigatorScreenParams,
   useNavigation,
 } from '@react-navigation/native';
@@ -107,4 +108,12 @@ export interface MenuEntry {
 export interface Feature {
   screens: ScreenEntry[];
   menu: MenuEntry[];
+}
+
+/** `navigate` cannot be typed for a choice among this many routes. */
+export function openEntry(
+  navigation: Pick<Navigation, 'dispatch'>,
+  route: MenuEntry['route'],
+): void {
+  navigation.dispatch(CommonActions.navigate(route));
 }

@@ -60,7 +60,11 @@ export const CodeCamera: CodeCameraComponent = props => {
       onStarted={() => setSession('ready')}
       onStopped={() => setSession(was => (was === 'failed' ? was : 'starting'))}
       // Android also reports an error for a single bad frame, and goes on.
-      onError={() => setSession(was => (was === 'ready' ? was : 'failed'))}
+      onError={({ code }) =>
+        setSession(was =>
+          was === 'ready' && code === 'unknown/unknown' ? was : 'failed',
+        )
+      }
     />
   );
 };

@@ -1,1 +1,1 @@
-export type IntegrationsRoutes = Record<never, never>;
+export type IntegrationsRoutes = { Integrations: undefined };

@@ -143,5 +143,10 @@ export async function deleteEvent(
     'tasks',
     tasks.map(task => task.id),
   );
+  await context.db
+    .deleteFrom('eventLinks')
+    .where('workspaceId', '=', context.workspaceId)
+    .where('eventId', '=', id)
+    .execute();
   await deleteRows(context, 'events', [id]);
 }

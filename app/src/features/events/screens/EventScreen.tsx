@@ -5,6 +5,7 @@ import type { ProductionEvent } from '@gear-tracker/domain';
 import { EmptyState, ListPage, Segmented, Stack, Text } from '@app/components';
 import { GonePage } from '@app/features/common/GonePage';
 import { formatTime } from '@app/features/common/time';
+import { EventSyncTab } from '@app/features/integrations/EventSyncTab';
 import type { EventTab } from '@app/navigation/params/events';
 import { type ScreenProps, useGo } from '@app/navigation/routes';
 import { useCan, useNow, useSelect } from '@app/store';
@@ -20,6 +21,7 @@ const tabs: { id: EventTab; title: string }[] = [
   { id: 'gear', title: 'Gear' },
   { id: 'crew', title: 'Crew' },
   { id: 'tasks', title: 'Tasks' },
+  { id: 'sync', title: 'Sync' },
 ];
 
 export function EventScreen({
@@ -85,6 +87,7 @@ function EventDetail({ event, tab, onTab }: Props): ReactElement {
           {isGear && <GearActions event={event} gear={gear} />}
           {tab === 'crew' && <CrewTab event={event} />}
           {tab === 'tasks' && <TasksTab eventId={id} />}
+          {tab === 'sync' && <EventSyncTab eventId={id} />}
         </>
       }
       data={isGear ? gear.items : []}

@@ -11,6 +11,7 @@ import { ItemReservations } from '@app/features/events/components/ItemReservatio
 import { LatestHistory } from '@app/features/history/components/LatestHistory';
 import { ItemKit } from '@app/features/kits/components/ItemKit';
 import { PhotoStrip } from '@app/features/photos/PhotoStrip';
+import { ShareItemAction } from '@app/features/sharing/components/ShareItemAction';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useCan, useGear, useNow } from '@app/store';
 
@@ -56,6 +57,7 @@ export function ItemDetailScreen({
       />
       <ItemFacts item={item} />
       <ItemKit item={item} />
+      <ShareItemAction itemId={item.id} />
       <LatestHistory key={id} itemId={id} />
       {mayEdit && <ItemRemoval gear={gear} />}
     </Page>
