@@ -9,11 +9,13 @@ import {
   refuse,
   requireBillable,
   toHundredths,
+  toIso,
 } from '@gear-tracker/domain';
 
 import { fromJson, insertRows, type Row, toJson } from '@server/db';
 import { lend } from '@server/features/custody/checkOut';
 import { describeCheckout } from '@server/features/custody/collection';
+import { extend } from '@server/features/custody/extend';
 import {
   type CheckoutRow,
   loadCheckouts,
@@ -173,7 +175,20 @@ export async function pickUp(
   return order.checkoutId ? order : handToClient(context, order, override);
 }
 
-/** A draft invoice follows the change. Once the gear is out, only the charges can change. */
+/** Gear that is still out falls due at the order's end, under the rules of any extension. */
+async function moveDueTime(
+  context: WriteContext,
+  { checkoutId, end }: OrderRow,
+): Promise<void> {
+  if (!checkoutId) return;
+  const checkout = (await loadCheckouts(context, [checkoutId])).get(checkoutId);
+  if (checkout?.returnedAt !== null || checkout.dueAt === end) return;
+  await extend(context, checkoutId, { dueAt: toIso(end) });
+  // Undoing the extension alone would part the due time from the bill.
+  context.undo = undefined;
+}
+
+/** A draft invoice follows the change. Once the gear is out, the items cannot change. */
 export async function changeOrder(
   context: WriteContext,
   id: string,
@@ -204,6 +219,7 @@ export async function changeOrder(
       'order_picked_up',
       'The gear has gone out, so the items on this order cannot change.',
     );
+  if (order.end !== before.end) await moveDueTime(context, order);
   if (invoice) await updateEntry(context, 'invoices', invoice, charges);
   return order;
 }
