@@ -21,6 +21,8 @@ export class ServerProcess {
       env: {
         PORT: this.url ? new URL(this.url).port : '0',
         DATA_DIR: this.dataDir,
+        // Fetch refuses port 1 without connecting, so no test reaches the real service.
+        ASANA_URL: 'http://127.0.0.1:1',
         ...this.settings,
       },
       stdio: ['ignore', 'pipe', 'inherit'],

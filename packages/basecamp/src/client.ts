@@ -145,11 +145,14 @@ export function connectBasecamp(
         if ([title, due, assignee].some(field => field !== undefined)) {
           // A PUT clears whatever it leaves out.
           const { data: todo } = await call<Todo>(`/todos/${id}.json`);
+          const dueOn = due === undefined ? todo.due_on : due;
           const body = {
             content: title ?? todo.content,
             description: todo.description,
-            due_on: due === undefined ? todo.due_on : due,
-            starts_on: todo.starts_on,
+            due_on: dueOn,
+            // A start needs a due date that is not before it.
+            starts_on:
+              dueOn && (todo.starts_on ?? '') <= dueOn ? todo.starts_on : null,
             assignee_ids:
               assignee === undefined
                 ? idsOf(todo.assignees)

@@ -10,6 +10,7 @@ import {
 import {
   ActionRow,
   Badge,
+  Inline,
   ListPage,
   Row,
   Section,
@@ -17,6 +18,7 @@ import {
 } from '@app/components';
 import { GearRow } from '@app/features/common/GearRow';
 import { GonePage } from '@app/features/common/GonePage';
+import { capitalized } from '@app/features/common/time';
 import { useAttempt } from '@app/features/common/useAttempt';
 import { useSave } from '@app/features/common/useSave';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -65,8 +67,12 @@ export function BorrowRequestScreen({
   return (
     <ListPage
       title={requestTitle(request)}
-      subtitle={describeSpan(request, now)}
-      accessory={<Badge label={describeStage(request)} />}
+      subtitle={capitalized(describeSpan(request, now))}
+      accessory={
+        <Inline>
+          <Badge label={describeStage(request)} />
+        </Inline>
+      }
       header={
         next.length > 0 && (
           <Section>
