@@ -55,7 +55,9 @@ Settings are environment variables, and none is required:
   TRUST_PROXY     Which reverse proxies are believed (loopback)
   PUBLIC_URL      The address that links in mail lead to
   SMTP_URL        The mail server; without it, mail is saved in DATA_DIR/mail
-  MAIL_FROM       The sender of that mail`;
+  MAIL_FROM       The sender of that mail
+  BASECAMP_CLIENT_ID, BASECAMP_CLIENT_SECRET
+                  This server's registration with Basecamp`;
 
 const misuse = (problem: string): StartupError =>
   new StartupError(`${problem} See gear-tracker --help.`);

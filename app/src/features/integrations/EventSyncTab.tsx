@@ -14,7 +14,7 @@ import {
 } from '@app/components';
 import { capitalized, formatTime } from '@app/features/common/time';
 import { useAttempt } from '@app/features/common/useAttempt';
-import { useFetched } from '@app/features/rentals/useFetched';
+import { useFetched } from '@app/features/common/useFetched';
 import { useGo } from '@app/navigation/routes';
 import { useCan, useNow, useReplica } from '@app/store';
 

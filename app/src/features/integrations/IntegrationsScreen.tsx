@@ -18,7 +18,7 @@ import {
   useDialogs,
 } from '@app/components';
 import { useAttempt } from '@app/features/common/useAttempt';
-import { useFetched } from '@app/features/rentals/useFetched';
+import { useFetched } from '@app/features/common/useFetched';
 import { useReplica } from '@app/store';
 
 export function IntegrationsScreen(): ReactElement {

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Banner, Page, Spinner, Text } from '@app/components';
+import type { Fetched } from '@app/features/common/useFetched';
 import type { Pages } from '@app/store';
-
-import type { Fetched } from '../useFetched';
 
 const Failure = ({
   error,

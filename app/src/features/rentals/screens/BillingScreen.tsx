@@ -6,11 +6,11 @@ import { type Billing, billingSchema } from '@gear-tracker/domain';
 
 import { FormPage, FormText, Section } from '@app/components';
 import { submitter } from '@app/features/common/submit';
+import { useFetched } from '@app/features/common/useFetched';
 import { useSave } from '@app/features/common/useSave';
 import { useGo } from '@app/navigation/routes';
 
 import { LoadingPage } from '../components/loading';
-import { useFetched } from '../useFetched';
 
 export function BillingScreen(): ReactElement {
   const billing = useFetched<Billing>('/workspace/billing');

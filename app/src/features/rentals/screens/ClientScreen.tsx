@@ -17,13 +17,13 @@ import {
 } from '@app/components';
 import { GonePage } from '@app/features/common/GonePage';
 import { useAttempt } from '@app/features/common/useAttempt';
+import { useFetched, useLastSync } from '@app/features/common/useFetched';
 import { useSave } from '@app/features/common/useSave';
 import { type ScreenProps, useGo } from '@app/navigation/routes';
 import { usePages, useSelect } from '@app/store';
 
 import { OrderRow } from '../components/charges';
 import { PagesStatus } from '../components/loading';
-import { useFetched, useLastSync } from '../useFetched';
 
 export function ClientScreen({ route }: ScreenProps<'Client'>): ReactElement {
   const client = useSelect(state => state.records.clients.get(route.params.id));

@@ -13,6 +13,7 @@ import {
 
 import { ActionRow, Page, Row, Section, useDialogs } from '@app/components';
 import { useAttempt } from '@app/features/common/useAttempt';
+import { useFetched } from '@app/features/common/useFetched';
 import { useSave } from '@app/features/common/useSave';
 import type { ScreenProps } from '@app/navigation/routes';
 import { sharePdf } from '@app/platform/pdf';
@@ -23,7 +24,6 @@ import {
   TotalsSection,
 } from '../components/charges';
 import { LoadingPage } from '../components/loading';
-import { useFetched } from '../useFetched';
 
 export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
   const fetched = useFetched<Invoice>(`/invoices/${route.params.id}`);

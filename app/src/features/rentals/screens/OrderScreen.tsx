@@ -5,6 +5,7 @@ import type { Invoice, Order } from '@gear-tracker/domain';
 import { ActionRow, Page, Row, Section, useDialogs } from '@app/components';
 import { formatTime } from '@app/features/common/time';
 import { useAttempt } from '@app/features/common/useAttempt';
+import { useFetched } from '@app/features/common/useFetched';
 import { useSave } from '@app/features/common/useSave';
 import { type ScreenProps, useGo } from '@app/navigation/routes';
 import { useNow, useSelect } from '@app/store';
@@ -15,7 +16,6 @@ import {
   TotalsSection,
 } from '../components/charges';
 import { LoadingPage } from '../components/loading';
-import { useFetched } from '../useFetched';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
   const order = useFetched<Order>(`/orders/${route.params.id}`);

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { formatMoney, type Invoice, type Order } from '@gear-tracker/domain';
 
 import { ListPage, Row } from '@app/components';
+import { useLastSync } from '@app/features/common/useFetched';
 import { useGo } from '@app/navigation/routes';
 import { usePages } from '@app/store';
 
 import { OrderRow, RentalBadge } from '../components/charges';
 import { PagesStatus } from '../components/loading';
-import { useLastSync } from '../useFetched';
 
 export function OrdersScreen(): ReactElement {
   const go = useGo();
