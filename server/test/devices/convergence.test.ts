@@ -30,7 +30,9 @@ async function gatherCrew(server) {
     name: 'Camera kit',
     itemIds: [items[0].id, items[1].id],
   });
-  const devices = await Promise.all([alex, alex, sam].map(startDevice));
+  const devices = await Promise.all(
+    [alex, alex, sam].map(person => startDevice(person)),
+  );
   for (const device of devices) await device.settle();
   return { alex, items, kit, devices };
 }
